@@ -1,0 +1,37 @@
+// Every period is elapsed time, so a DST change does not lengthen or shorten it.
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { min } from 'date-fns/min';
+import { subHours } from 'date-fns/subHours';
+
+export const HOLD_MINUTES = 10;
+export const REVIEW_DAYS = 60;
+export const CHAT_DAYS = 7;
+
+export function getHoldExpiry(now) {
+  return addMinutes(now, HOLD_MINUTES);
+}
+
+export function getScanWindow({ start }) {
+  return { opensAt: subHours(start, 2), closesAt: addHours(start, 3) };
+}
+
+export function getCompletionTime({ start }) {
+  return addHours(start, 24);
+}
+
+export function getReminderTime({ start }) {
+  return subHours(start, 24);
+}
+
+export function getReviewDeadline({ end }) {
+  return addHours(end, REVIEW_DAYS * 24);
+}
+
+export function getChatClosingTime({ end }) {
+  return addHours(end, CHAT_DAYS * 24);
+}
+
+export function getRescheduleExpiry({ start }, now) {
+  return min([addHours(now, 48), start]);
+}

@@ -1,0 +1,27 @@
+import { I18n, useMakePlural as adaptPluralRule } from 'i18n-js';
+import { ar, cs, de, en, es, fr, it, nl, pl, pt_PT as pt, ru, tr } from 'make-plural/cardinals';
+
+const PLURAL_RULES = { ar, cs, de, en, es, fr, it, nl, pl, pt, ru, tr };
+
+export function isRtlLocale(locale) {
+  return locale === 'ar';
+}
+
+/** Returns a function that groups digits as `locale` does. Arabic uses Latin digits, like prices on the coast. */
+export function createNumberFormatter(locale, options) {
+  const numberFormat = new Intl.NumberFormat(locale === 'ar' ? 'en' : locale, options);
+  return (number) => numberFormat.format(number);
+}
+
+/** Returns `t(key, params)` for one locale. `params.count` selects the plural form; numbers are formatted. */
+export function createTranslator(locale, messages) {
+  const i18n = new I18n({ [locale]: messages }, { locale });
+  const formatNumber = createNumberFormatter(locale);
+  i18n.pluralization.register(locale, adaptPluralRule({ pluralizer: PLURAL_RULES[locale], includeZero: false }));
+  // The default interpolation makes one pass per placeholder, so it would expand a '%{name}' inside a user's text.
+  i18n.interpolate = (_, message, params) =>
+    message.replace(/%\{(\w+)\}/g, (placeholder, name) =>
+      typeof params[name] === 'number' ? formatNumber(params[name]) : (params[name] ?? placeholder),
+    );
+  return (key, params) => i18n.t(key, params);
+}
