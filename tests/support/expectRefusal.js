@@ -1,0 +1,3 @@
+export function expectRefusal(callPromise, reason, details) {
+  return expect(callPromise).rejects.toMatchObject({ details: { reason, ...details } });
+}
