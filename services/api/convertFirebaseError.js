@@ -1,0 +1,27 @@
+import { ServiceError } from '../ServiceError';
+
+const REASONS_BY_CODE = {
+  'auth/account-exists-with-different-credential': 'email_in_use',
+  'auth/email-already-in-use': 'email_in_use',
+  'auth/invalid-credential': 'wrong_credentials',
+  'auth/invalid-email': 'invalid_email',
+  'auth/network-request-failed': 'offline',
+  'auth/too-many-requests': 'too_many_attempts',
+  'auth/user-disabled': 'account_disabled',
+  'auth/user-not-found': 'wrong_credentials',
+  'auth/user-token-expired': 'sign_in_required',
+  'auth/wrong-password': 'wrong_credentials',
+  'functions/deadline-exceeded': 'offline',
+  'functions/unauthenticated': 'sign_in_required',
+  'permission-denied': 'not_allowed',
+  unavailable: 'offline',
+};
+
+export function convertFirebaseError(error) {
+  if (error instanceof ServiceError) return error;
+  return new ServiceError(
+    error.details?.reason ?? REASONS_BY_CODE[error.code] ?? 'unknown',
+    error.message,
+    error.details,
+  );
+}

@@ -1,0 +1,38 @@
+import { orderBy, where } from 'firebase/firestore';
+
+import { addDaysToDate, getCoastInstant } from '../../../functions/domain/coastTime';
+
+export const SUPPLY_QUERIES = {
+  listSpots: () => ({ collectionName: 'spots' }),
+
+  listListings: ({ spotCode }) => ({ collectionName: 'listings', constraints: [where('spotCode', '==', spotCode)] }),
+
+  getListing: ({ providerId, spotCode }) => ({ collectionName: 'listings', documentId: `${providerId}_${spotCode}` }),
+
+  getProvider: ({ providerId }) => ({ collectionName: 'providers', documentId: providerId }),
+
+  getOffer: ({ offerId }) => ({ collectionName: 'offers', documentId: offerId }),
+
+  listOffers: ({ providerId }) => ({ collectionName: 'offers', constraints: [where('providerId', '==', providerId)] }),
+
+  listActiveOffers: ({ providerId }) => ({
+    collectionName: 'offers',
+    constraints: [where('providerId', '==', providerId), where('active', '==', true)],
+  }),
+
+  listSlots: ({ providerId, fromDate, toDate }) => ({
+    collectionName: 'slots',
+    constraints: [
+      where('providerId', '==', providerId),
+      where('start', '>=', getCoastInstant(fromDate)),
+      where('start', '<', getCoastInstant(addDaysToDate(toDate, 1))),
+      orderBy('start'),
+    ],
+  }),
+
+  listReviews: ({ providerId }) => ({
+    collectionName: 'reviews',
+    constraints: [where('providerId', '==', providerId), orderBy('createdAt', 'desc')],
+    pageSize: 10,
+  }),
+};

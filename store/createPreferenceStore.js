@@ -1,0 +1,15 @@
+import { createStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+/** Settings of the device, which outlast a sign-out. A null `locale` follows the device's language. */
+export function createPreferenceStore(fileStorage) {
+  const createState = (set) => ({
+    locale: null,
+    appearance: 'system',
+    hasSkippedWelcome: false,
+    setPreferences: (preferences) => set(preferences),
+  });
+  return createStore(
+    persist(createState, { name: 'preferences', version: 1, storage: createJSONStorage(() => fileStorage) }),
+  );
+}
