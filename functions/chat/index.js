@@ -1,3 +1,7 @@
-export function defineChatFunctions() {
-  return {};
+import { deliverMessage } from './deliverMessage.js';
+
+export function defineChatFunctions({ defineCreateTrigger }) {
+  return {
+    deliverMessage: defineCreateTrigger('messages/{messageId}', deliverMessage),
+  };
 }
