@@ -27,6 +27,18 @@ export function getCertificateReminderDate(certificate) {
   return addDaysToDate(certificate.expiresOn, -CERTIFICATE_REMINDER_DAYS);
 }
 
+export function getRejectedProviderFields(rejectionReason) {
+  return { verificationStatus: 'rejected', rejectionReason, reviewRequestedAt: null, ticked: false };
+}
+
+export function canRejectProvider({ verificationStatus }) {
+  return verificationStatus === 'pending' || verificationStatus === 'verified';
+}
+
+export function hasPendingDocument(documents) {
+  return documents.some((document) => document.status === 'pending');
+}
+
 export function isDocumentRemovable(document) {
   return document.status === 'uploaded' || document.status === 'rejected';
 }
@@ -36,8 +48,7 @@ export function getUploadRefusalReason({ provider, documents, kind }) {
   const documentsOfKind = documents.filter((document) => document.kind === kind);
   if (kind === 'other') return documentsOfKind.length < MAX_OTHER_DOCUMENTS ? null : 'too_many_documents';
 
-  const isUnderReview = provider.reviewRequestedAt && documentsOfKind.some(({ status }) => status === 'pending');
-  return isUnderReview ? 'document_under_review' : null;
+  return provider.reviewRequestedAt && hasPendingDocument(documentsOfKind) ? 'document_under_review' : null;
 }
 
 /** Returns the documents that a new upload of `kind` replaces. An approved one stays until its renewal is approved. */
@@ -55,13 +66,12 @@ export function getSupersededDocuments({ documents, kind }) {
 /** Returns why `provider` cannot submit `documents` for review, or null if they can. */
 export function getSubmissionRefusalReason({ provider, documents }) {
   const hasKind = (kind) => documents.some((document) => document.kind === kind && document.status !== 'rejected');
-  const hasStatus = (status) => documents.some((document) => document.status === status);
   if (!hasKind('certificate')) return 'certificate_required';
   if (!hasKind('id')) return 'id_required';
+  if (documents.some((document) => document.status === 'uploaded')) return null;
 
   // A rejection takes the provider out of the queue, and can leave other documents pending.
-  const hasUnqueuedDocuments = hasStatus('uploaded') || (hasStatus('pending') && !provider.reviewRequestedAt);
-  return hasUnqueuedDocuments ? null : 'nothing_to_submit';
+  return hasPendingDocument(documents) && !provider.reviewRequestedAt ? null : 'nothing_to_submit';
 }
 
 /** Returns why `provider` cannot be granted the tick at `now`, or null if they can. */
