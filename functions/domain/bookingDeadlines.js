@@ -5,6 +5,7 @@ import { min } from 'date-fns/min';
 import { subHours } from 'date-fns/subHours';
 
 export const HOLD_MINUTES = 10;
+export const COMPLETION_HOURS = 24;
 export const REVIEW_DAYS = 60;
 export const CHAT_DAYS = 7;
 
@@ -17,7 +18,7 @@ export function getScanWindow({ start }) {
 }
 
 export function getCompletionTime({ start }) {
-  return addHours(start, 24);
+  return addHours(start, COMPLETION_HOURS);
 }
 
 export function getReminderTime({ start }) {

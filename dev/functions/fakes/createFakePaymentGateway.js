@@ -23,10 +23,11 @@ export function createFakePaymentGateway(clock) {
   }
 
   return {
-    async createPayment({ idempotencyKey, amountEgp, method }) {
+    async createPayment({ idempotencyKey, amountEgp, method, walletPhone }) {
       const paymentRef = `payment_${idempotencyKey}`;
       if (!paymentsByRef.has(paymentRef)) {
-        paymentsByRef.set(paymentRef, { paymentRef, amountEgp, method, status: 'pending' });
+        const status = method === 'wallet' && !walletPhone ? 'failed' : 'pending';
+        paymentsByRef.set(paymentRef, { paymentRef, amountEgp, method, status });
       }
       const checkoutUrl = `${getFunctionsUrl()}/serveFakeCheckout?${new URLSearchParams({ paymentRef })}`;
       return method === 'card' ? { paymentRef, checkoutUrl } : { paymentRef };

@@ -1,0 +1,88 @@
+import { createHash } from 'node:crypto';
+
+import { getHoldExpiry } from '../domain/bookingDeadlines.js';
+import { MAX_LIVE_HOLDS } from '../domain/limits.js';
+import { getPriceSplit } from '../domain/pricing.js';
+import { readDocument, readDocuments, requireDocument } from '../runtime/documents.js';
+import { RefusalError } from '../runtime/RefusalError.js';
+import { assertExpectedPolicy, assertExpectedTotal, getSessionFields } from './bookingTerms.js';
+import { refreshBookingListings } from './refreshBookingListings.js';
+import { assertSlotOpen, readSlotContext } from './slotAvailability.js';
+import { updateSeats } from './updateSeats.js';
+
+const INITIAL_STATE = {
+  status: 'held',
+  confirmedAt: null,
+  checkedInAt: null,
+  paymentRef: null,
+  paymentMethod: null,
+  chatClosesAt: null,
+  reminderAt: null,
+  cancelReason: null,
+  refundEgp: 0,
+  refundStatus: null,
+  pendingRescheduleRequestId: null,
+  cashReceived: false,
+  isReviewed: false,
+  isProviderRejected: false,
+};
+
+/** A repeated request addresses the same document. The hash keeps the uid out of a record that outlives the account. */
+function getBookingId(riderId, requestId) {
+  return createHash('sha256').update(`${riderId}/${requestId}`).digest('hex').slice(0, 24);
+}
+
+function buildHold({ slot, offer, provider, rider, riders, now }) {
+  return {
+    ...INITIAL_STATE,
+    ...getSessionFields({ slot, offer }),
+    ...getPriceSplit({ priceEgp: offer.priceEgp, riders }),
+    riders,
+    priceEgp: offer.priceEgp,
+    policy: offer.policy,
+    providerId: provider.id,
+    providerName: provider.displayName,
+    riderId: rider.id,
+    riderName: rider.name,
+    createdAt: now,
+    holdExpiresAt: getHoldExpiry(now),
+  };
+}
+
+function assertBelowHoldLimit(holds, now) {
+  const liveHoldCount = holds.filter(({ holdExpiresAt }) => now < holdExpiresAt).length;
+  if (liveHoldCount < MAX_LIVE_HOLDS) return;
+  const message = `the caller has ${liveHoldCount} live holds and the limit is ${MAX_LIVE_HOLDS}`;
+  throw new RefusalError('too_many_holds', message, { limit: MAX_LIVE_HOLDS });
+}
+
+export async function createHold(dependencies, input, caller) {
+  const { db, clock } = dependencies;
+  const { requestId, slotId, riders, expectedTotalEgp, expectedPolicy } = input;
+  const reference = db.doc(`bookings/${getBookingId(caller.uid, requestId)}`);
+  const holdsQuery = db.collection('bookings').where('riderId', '==', caller.uid).where('status', '==', 'held');
+
+  const booking = await db.runTransaction(async (transaction) => {
+    const existingBooking = await readDocument(reference, transaction);
+    if (existingBooking) return existingBooking;
+
+    const slot = await requireDocument(db.doc(`slots/${slotId}`), transaction);
+    const [context, holds] = await Promise.all([
+      readSlotContext(dependencies, transaction, slot),
+      readDocuments(holdsQuery, transaction),
+    ]);
+    const now = clock.getNow();
+    assertSlotOpen({ ...context, riders, now });
+    assertBelowHoldLimit(holds, now);
+
+    const hold = buildHold({ ...context, rider: caller.user, riders, now });
+    assertExpectedTotal({ expectedTotalEgp, totalEgp: hold.totalEgp });
+    assertExpectedPolicy({ expectedPolicy, policy: hold.policy });
+    transaction.create(reference, hold);
+    updateSeats(db, transaction, { before: null, after: hold });
+    return hold;
+  });
+
+  await refreshBookingListings(dependencies, booking);
+  return { bookingId: reference.id };
+}

@@ -1,0 +1,30 @@
+import * as logger from 'firebase-functions/logger';
+
+import { readDocuments } from '../runtime/documents.js';
+import { RefusalError } from '../runtime/RefusalError.js';
+
+/** Returns the payments of a booking, oldest first. Reads inside `transaction` if one is given. */
+export async function readBookingPayments({ db }, bookingId, transaction) {
+  const payments = await readDocuments(db.collection('payments').where('bookingId', '==', bookingId), transaction);
+  return payments.sort((first, second) => first.attemptNumber - second.attemptNumber);
+}
+
+/** Logs an adapter's error, which may hold vendor details, and refuses with a reason that the app can translate. */
+export function refuseGatewayError(error) {
+  if (error instanceof RefusalError) throw error;
+  logger.error('PaymentGateway call failed', error);
+  throw new RefusalError('gateway_unavailable', 'the PaymentGateway call failed and can be retried');
+}
+
+/**
+ * Creates the recorded `payment` at the gateway, and stores and returns `{ paymentRef, checkoutUrl }`. The record's id
+ * is the idempotency key, so a repeated call returns the first result.
+ */
+export async function submitPayment({ db, paymentGateway }, payment, walletPhone) {
+  const { id, amountEgp, method, expiresAt } = payment;
+  const { paymentRef, checkoutUrl = null } = await paymentGateway
+    .createPayment({ idempotencyKey: id, amountEgp, method, walletPhone, expiresAt })
+    .catch(refuseGatewayError);
+  await db.doc(`payments/${id}`).update({ paymentRef, checkoutUrl });
+  return { paymentRef, checkoutUrl };
+}
