@@ -1,0 +1,66 @@
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../constants/theme';
+import { useLocalization } from '../context/LocalizationContext';
+import { useTheme } from '../context/ThemeContext';
+import { AsyncContent } from './AsyncContent';
+import { ThemedRefreshControl } from './ThemedRefreshControl';
+
+/**
+ * A padded, virtualized list of `state.data`, or of `items` derived from it. `header` shows in every state and `footer`
+ * once the data is ready. Other props, such as `renderItem`, go to the FlatList, which keys rows by `key` or `id`.
+ */
+export function AsyncList({
+  state,
+  items = state.data,
+  skeleton,
+  empty,
+  header,
+  footer,
+  contentContainerStyle,
+  ...listProps
+}) {
+  const { colors } = useTheme();
+  const { t } = useLocalization();
+  const isReady = state.status === 'ready';
+  const hasMore = isReady && state.hasMore;
+  const listFooter = (
+    <>
+      {hasMore ? (
+        <ActivityIndicator
+          aria-label={t('components.loadingMore')}
+          color={colors.primary}
+          style={styles.pagingIndicator}
+        />
+      ) : null}
+      {footer}
+    </>
+  );
+
+  return (
+    <FlatList
+      data={isReady ? items : []}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <View style={styles.placeholder}>
+          <AsyncContent state={state} skeleton={skeleton}>
+            {() => empty}
+          </AsyncContent>
+        </View>
+      }
+      ListFooterComponent={isReady ? listFooter : null}
+      refreshControl={<ThemedRefreshControl isRefreshing={state.isRefreshing} onRefresh={state.refresh} />}
+      onEndReached={hasMore ? () => state.loadMore() : undefined}
+      onEndReachedThreshold={0.5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  placeholder: { flexGrow: 1 },
+  pagingIndicator: { padding: SPACING.lg },
+});
