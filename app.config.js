@@ -48,7 +48,10 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: readUsageDescriptions('en'),
+    infoPlist: {
+      ...readUsageDescriptions('en'),
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -61,6 +64,7 @@ module.exports = {
       monochromeImage: './assets/adaptive-icon-monochrome.png',
     },
     // Added by Expo's template or by a library manifest, and unused. Sorting spots needs only a coarse location.
+    // WRITE_EXTERNAL_STORAGE stays, because expo-image-picker's camera requires it below Android 10.
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.READ_EXTERNAL_STORAGE',

@@ -3,10 +3,8 @@ import Constants from 'expo-constants';
 import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, { Marker, PROVIDER_DEFAULT, PROVIDER_GOOGLE } from 'react-native-maps';
 
+import { PALETTES } from '../../constants/theme';
 import { getMapCenter, LAT_SPANS } from './mapRegions';
-
-const PIN_COLOR = '#2B6CB0';
-const SELECTED_PIN_COLOR = '#00CCBB';
 
 /** Expo Go is built with its own Android key and ignores the keys in app.config.js. */
 function hasGoogleMapsApiKey() {
@@ -65,12 +63,11 @@ export function MapView({
       >
         {markers.map((marker) => (
           <Marker
-            // Android does not redraw a marker whose pinColor changes.
-            key={`${marker.id}-${marker.isSelected}`}
+            key={marker.id}
             coordinate={{ latitude: marker.lat, longitude: marker.lng }}
             title={marker.label}
             accessibilityLabel={marker.label}
-            pinColor={marker.isSelected ? SELECTED_PIN_COLOR : PIN_COLOR}
+            pinColor={marker.isSelected ? PALETTES.light.accent : PALETTES.light.primary}
             zIndex={marker.isSelected ? 1 : 0}
             stopPropagation
             onPress={() => onMarkerPress?.(marker.id)}

@@ -1,14 +1,11 @@
-import { Button, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 
 export function PickerActions({ confirmLabel, cancelLabel, onConfirm, onCancel }) {
   return (
-    <View style={styles.row}>
-      <Button title={cancelLabel} onPress={onCancel} />
-      <Button title={confirmLabel} onPress={onConfirm} />
-    </View>
+    <ButtonRow>
+      <Button isCompact variant="secondary" label={cancelLabel} onPress={onCancel} />
+      <Button isCompact variant="soft" label={confirmLabel} onPress={onConfirm} />
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-between' },
-});

@@ -1,9 +1,23 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
 
+import { Stack } from '../../../components/Stack';
+import { PALETTES, RADII, SPACING, TYPOGRAPHY } from '../../../constants/theme';
 import { PickerActions } from '../../../services/device/PickerActions';
 
-const INPUT_STYLE = { padding: 14, border: '1px solid', borderRadius: 12, font: '20px Rubik_500Medium' };
+function getInputStyle(colorScheme) {
+  const colors = PALETTES[colorScheme];
+  const { fontFamily, fontSize } = TYPOGRAPHY.subheading;
+  return {
+    colorScheme,
+    padding: SPACING.md,
+    border: `1px solid ${colors.primary}`,
+    borderRadius: RADII.field,
+    background: colors.surface,
+    color: colors.text,
+    fontFamily,
+    fontSize,
+  };
+}
 
 function BrowserPicker({ type, isVisible, value, onConfirm, accessibilityLabel, isDark, ...actionProps }) {
   const inputRef = useRef(null);
@@ -14,17 +28,17 @@ function BrowserPicker({ type, isVisible, value, onConfirm, accessibilityLabel, 
 
   if (!isVisible) return null;
   return (
-    <View>
+    <Stack gap="sm">
       <input
         ref={inputRef}
         required
         type={type}
         defaultValue={value}
         aria-label={accessibilityLabel}
-        style={{ ...INPUT_STYLE, colorScheme: isDark ? 'dark' : 'light' }}
+        style={getInputStyle(isDark ? 'dark' : 'light')}
       />
       <PickerActions {...actionProps} onConfirm={confirmValue} />
-    </View>
+    </Stack>
   );
 }
 

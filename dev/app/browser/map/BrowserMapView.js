@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Circle, G, Line, Svg } from 'react-native-svg';
 
+import { FONT_FAMILIES } from '../../../../constants/theme';
+import { getMapCenter } from '../../../../services/device/mapRegions';
 import { BeachArtwork } from './BeachArtwork';
 import { CoastArtwork } from './CoastArtwork';
 import { LABEL_HEIGHT, layOutLabels } from './layOutLabels';
@@ -40,7 +42,7 @@ function PinLabel({ pin, mapWidth, colors, onPress }) {
 
 function MapContent({ markers, center, scale, isInteractive, onMarkerPress, onMapPress, colors, width, height }) {
   const isCoast = scale === 'coast';
-  const projection = createProjection({ scale, center, width, height });
+  const projection = createProjection({ scale, center: getMapCenter({ scale, center, markers }), width, height });
   const pins = layOutLabels(
     markers.map((marker) => ({ ...marker, ...projection.toPoint(marker) })),
     height,
@@ -71,7 +73,7 @@ function MapContent({ markers, center, scale, isInteractive, onMarkerPress, onMa
   );
 }
 
-export function BrowserMapView({ center, isDark, accessibilityLabel, style, ...mapProps }) {
+export function BrowserMapView({ isDark, accessibilityLabel, style, ...mapProps }) {
   const [layout, setLayout] = useState(null);
   const colors = isDark ? DARK_MAP_COLORS : LIGHT_MAP_COLORS;
 
@@ -85,7 +87,7 @@ export function BrowserMapView({ center, isDark, accessibilityLabel, style, ...m
       {layout?.width > 0 && layout.height > 0 && (
         <MapContent
           {...mapProps}
-          center={center ?? mapProps.markers[0]}
+
           colors={colors}
           width={layout.width}
           height={layout.height}
@@ -106,5 +108,5 @@ const styles = StyleSheet.create({
     borderRadius: LABEL_HEIGHT / 2,
     boxShadow: '0 1px 4px rgba(14, 22, 34, 0.2)',
   },
-  labelText: { fontFamily: 'Rubik_500Medium', fontSize: 12, lineHeight: 13 },
+  labelText: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, lineHeight: 13 },
 });

@@ -1,14 +1,14 @@
-const COAST_CENTER = { lat: 26.5, lng: 34.3 };
-const COAST_LAT_SPAN = 5.8;
-const BEACH_POINTS_PER_DEGREE = 20_000;
+import { LAT_SPANS } from '../../../../services/device/mapRegions';
+
+// A taller view shows more latitude instead of zooming in, which would leave no room for the labels.
+const MAX_HEIGHT_TO_WIDTH = 1.2;
 
 /** Returns an equirectangular projection between `{ lat, lng }` and the view's `{ x, y }`. */
 export function createProjection({ scale, center, width, height }) {
-  const origin = scale === 'coast' ? COAST_CENTER : center;
-  const yScale = scale === 'coast' ? Math.min(height, 1.4 * width) / COAST_LAT_SPAN : BEACH_POINTS_PER_DEGREE;
-  const xScale = yScale * Math.cos((origin.lat * Math.PI) / 180);
-  const xOffset = width / 2 - origin.lng * xScale;
-  const yOffset = height / 2 + origin.lat * yScale;
+  const yScale = Math.min(height, MAX_HEIGHT_TO_WIDTH * width) / LAT_SPANS[scale];
+  const xScale = yScale * Math.cos((center.lat * Math.PI) / 180);
+  const xOffset = width / 2 - center.lng * xScale;
+  const yOffset = height / 2 + center.lat * yScale;
 
   return {
     svgTransform: `matrix(${xScale} 0 0 ${-yScale} ${xOffset} ${yOffset})`,
