@@ -13,6 +13,13 @@ export function createTextSchema(maxLength) {
   return createNormalizedSchema((text) => text.trim()).max(maxLength);
 }
 
+/** Turns a missing value into ''. The callable protocol encodes an undefined field as null. */
+export function createOptionalTextSchema(maxLength) {
+  return createTextSchema(maxLength)
+    .transform((text) => text ?? '')
+    .default('');
+}
+
 export function createEnumSchema(values) {
   return string().strict().oneOf(values);
 }

@@ -1,12 +1,12 @@
 import { object } from 'yup';
 
 import { MAX_REVIEW_LENGTH, STAR_RANGE } from '../limits.js';
-import { createIntegerSchema, createTextSchema, idSchema } from './fields.js';
+import { createIntegerSchema, createOptionalTextSchema, createTextSchema, idSchema } from './fields.js';
 
 export const createReviewSchema = object({
   bookingId: idSchema.required(),
   stars: createIntegerSchema(STAR_RANGE).required(),
-  text: createTextSchema(MAX_REVIEW_LENGTH).default(''),
+  text: createOptionalTextSchema(MAX_REVIEW_LENGTH),
 });
 
 export const replyToReviewSchema = object({
