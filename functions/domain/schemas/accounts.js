@@ -23,3 +23,5 @@ export const signUpSchema = registerUserSchema.pick(['role', 'name']).shape({
 export const signInSchema = object({ email: emailSchema, password: string().required() });
 
 export const passwordResetSchema = object({ email: emailSchema });
+
+export const requestDeletionSchema = object({});
