@@ -17,7 +17,7 @@ export const en = {
   notices: {
     booking_confirmed: {
       title: 'You are booked',
-      body: '%{start} with %{providerName}. Bring %{cashDueEgp} in cash.',
+      body: '%{providerName} expects you on %{start}. Bring %{cashDueEgp} in cash.',
     },
     booking_received: {
       title: 'New booking',
@@ -61,7 +61,7 @@ export const en = {
     },
     session_reminder: {
       title: 'Your session is coming up',
-      body: '%{start} with %{providerName}. Bring %{cashDueEgp} in cash. Meeting point: %{meetingPoint}',
+      body: '%{providerName} expects you on %{start}. Bring %{cashDueEgp} in cash. Meeting point: %{meetingPoint}',
     },
     no_show_recorded: {
       title: 'Marked as a no-show',
