@@ -1,12 +1,12 @@
 import { COAST_TIME_ZONE, getCoastDate, getCoastTime } from './coastTime.js';
-import { createNumberFormatter, isRtlLocale } from './translator.js';
+import { createNumberFormatter, isRtlLocale, replaceNarrowSpaces } from './translator.js';
 
 const DATE_LOCALES = { en: 'en-GB', ar: 'ar-EG-u-nu-latn', pt: 'pt-PT' };
 
 function createDateFormatter(locale, options) {
   const dateFormat = new Intl.DateTimeFormat(DATE_LOCALES[locale] ?? locale, { ...options, timeZone: COAST_TIME_ZONE });
   // A date-only string parses as UTC midnight, which is the same date in Cairo.
-  return (dateOrInstant) => dateFormat.format(new Date(dateOrInstant));
+  return (dateOrInstant) => replaceNarrowSpaces(dateFormat.format(new Date(dateOrInstant)));
 }
 
 function attachCurrency(locale, amount) {

@@ -1,8 +1,8 @@
 // Converts text as people type or paste it into its canonical form.
 const BIDI_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
-const GROUPED_INTEGER = /^[1-9]\d{0,2}([\s,.'’\u060c\u066c]\d{3})+$/;
-const ZERO_FRACTION = /[.,\u066b]0{1,2}$/;
+// Every group has the same separator, so a different one after it starts the fraction.
+const GROUPED_INTEGER_PART = /^[1-9]\d{0,2}([\s,.'’\u060c\u066c])\d{3}(\1\d{3})*(?!\d|\1)/;
 
 function normalizeDigits(text) {
   // Both Arabic-Indic blocks start at a multiple of 16, so the low four bits are the digit.
@@ -14,10 +14,9 @@ function normalizeDigits(text) {
 
 /** Parses '3,000', '3.000', '3 000', '3,000.00' or '٣٠٠٠' as 3000, and '30,5' as 30.5. Returns NaN for other text. */
 export function parseTypedNumber(text) {
-  const digits = normalizeDigits(text).replace(ZERO_FRACTION, '');
-  if (GROUPED_INTEGER.test(digits)) return Number(digits.replace(/\D/g, ''));
-
-  const decimal = digits.replace(/[,\u066b]/, '.');
+  const decimal = normalizeDigits(text)
+    .replace(GROUPED_INTEGER_PART, (integerPart) => integerPart.replace(/\D/g, ''))
+    .replace(/[,\u066b]/, '.');
   return /^-?\d+(\.\d+)?$/.test(decimal) ? Number(decimal) : NaN;
 }
 
@@ -38,6 +37,8 @@ export function normalizeCheckInCode(text) {
     .toUpperCase();
 }
 
+/** The Arabic 'عبد' (Abd) is only the first half of a given name, such as 'عبد الرحمن'. */
 export function getFirstName(name) {
-  return name.trim().split(/\s+/)[0];
+  const words = name.trim().split(/\s+/);
+  return words.slice(0, words[0] === 'عبد' ? 2 : 1).join(' ');
 }

@@ -1,5 +1,9 @@
+function isTimestamp(value) {
+  return typeof value?.toDate === 'function';
+}
+
 function convertTimestamps(fields) {
-  const entries = Object.entries(fields).map(([name, value]) => [name, value?.toDate?.() ?? value]);
+  const entries = Object.entries(fields).map(([name, value]) => [name, isTimestamp(value) ? value.toDate() : value]);
   return Object.fromEntries(entries);
 }
 

@@ -7,10 +7,15 @@ export function isRtlLocale(locale) {
   return locale === 'ar';
 }
 
+/** Intl puts U+202F in French numbers and Russian dates, and the app's typeface has no glyph for it. */
+export function replaceNarrowSpaces(text) {
+  return text.replace(/\u202f/g, '\u00a0');
+}
+
 /** Returns a function that groups digits as `locale` does. Arabic uses Latin digits, like prices on the coast. */
 export function createNumberFormatter(locale, options) {
   const numberFormat = new Intl.NumberFormat(locale === 'ar' ? 'en' : locale, options);
-  return (number) => numberFormat.format(number);
+  return (number) => replaceNarrowSpaces(numberFormat.format(number));
 }
 
 /** Returns `t(key, params)` for one locale. `params.count` selects the plural form; numbers are formatted. */
