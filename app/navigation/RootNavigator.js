@@ -1,0 +1,70 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { useAuth } from '../../context/AuthContext';
+import { useLocalization } from '../../context/LocalizationContext';
+import { useServices } from '../../context/ServicesContext';
+import { useCache, usePreferences } from '../../context/StoresContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { PushSync } from '../notices/PushSync';
+import { SearchProvider } from '../search/SearchProvider';
+import { AUTH_SCREENS, SCREENS_BY_ROLE } from './screens';
+
+const Stack = createNativeStackNavigator();
+
+const LINKING_CONFIG = {
+  initialRouteName: 'Tabs',
+  screens: { ProviderProfile: 'providers/:providerId', BookingDetail: 'bookings/:bookingId' },
+};
+
+/** Makes a link or notification for another booking or provider open a new screen instead of reusing the current one. */
+function getRouteId({ params }) {
+  return params?.bookingId ?? params?.offerId ?? params?.providerId;
+}
+
+function renderScreens(screensByName) {
+  return Object.entries(screensByName).map(([name, component]) => (
+    <Stack.Screen key={name} name={name} component={component} getId={getRouteId} />
+  ));
+}
+
+function getInitialRouteName({ uid, role, hasSkippedWelcome }) {
+  if (uid && !role) return 'RoleChoice';
+  return role || hasSkippedWelcome ? 'Tabs' : 'Welcome';
+}
+
+export function RootNavigator({ navigationRef }) {
+  const { device } = useServices();
+  const { uid, role } = useAuth();
+  const { hasSkippedWelcome } = usePreferences();
+  const { colors } = useTheme();
+  const { isRtl } = useLocalization();
+  const isMotionReduced = useReducedMotion();
+  const signOutCount = useCache((cache) => cache.signOutCount);
+  const linking = useMemo(() => ({ prefixes: [device.createLink('')], config: LINKING_CONFIG }), [device]);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } }),
+    [colors],
+  );
+  const screenRole = role ?? 'rider';
+
+  return (
+    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} direction={isRtl ? 'rtl' : 'ltr'}>
+      <SearchProvider>
+        <Stack.Navigator
+          initialRouteName={getInitialRouteName({ uid, role, hasSkippedWelcome })}
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        >
+          {/* A new key drops the open screens. It stays the same when a guest signs in as a rider, who keeps their selection. */}
+          <Stack.Group navigationKey={`${screenRole}-${signOutCount}`}>
+            {renderScreens(SCREENS_BY_ROLE[screenRole])}
+          </Stack.Group>
+          {role ? null : <Stack.Group navigationKey={String(signOutCount)}>{renderScreens(AUTH_SCREENS)}</Stack.Group>}
+        </Stack.Navigator>
+      </SearchProvider>
+      {role ? <PushSync /> : null}
+    </NavigationContainer>
+  );
+}

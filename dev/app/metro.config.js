@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const productionConfig = require('../../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [productionConfig.projectRoot];
+config.resolver.assetExts = productionConfig.resolver.assetExts;
+
+module.exports = config;

@@ -1,0 +1,6 @@
+import { getScanWindow } from './bookingDeadlines.js';
+
+/** Returns the booking's status, or 'not_checked_in' for a confirmed booking whose scan window has closed. */
+export function getDisplayStatus(booking, now) {
+  return booking.status === 'confirmed' && now > getScanWindow(booking).closesAt ? 'not_checked_in' : booking.status;
+}
