@@ -104,9 +104,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     height: LABEL_HEIGHT,
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     borderRadius: LABEL_HEIGHT / 2,
     boxShadow: '0 1px 4px rgba(14, 22, 34, 0.2)',
   },
-  labelText: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, lineHeight: 13 },
+  labelText: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, lineHeight: 12, textAlign: 'center' },
 });

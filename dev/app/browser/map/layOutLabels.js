@@ -1,7 +1,7 @@
 export const LABEL_HEIGHT = 28;
 
 const ROW_HEIGHT = LABEL_HEIGHT + 6;
-const PIN_GAP = 26;
+const PIN_GAP = 16;
 
 /** Pushes apart the labels of one side, given north to south, until no two rows overlap. */
 function spreadRows(pins, height) {
