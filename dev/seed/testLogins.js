@@ -1,5 +1,9 @@
 export const TEST_PASSWORD = 'bahari-test';
 
+export function getTestEmail(uid) {
+  return `${uid}@bahari.test`;
+}
+
 export const TEST_LOGINS = [
   { uid: 'rider', name: 'Lena Vogel', label: 'Rider' },
   { uid: 'pro', name: 'Salma H.', label: 'Professional' },
@@ -9,4 +13,4 @@ export const TEST_LOGINS = [
   { uid: 'pending-pro', name: 'Youssef Kamal', label: 'Pending professional' },
   { uid: 'rejected-pro', name: 'Marco Bellini', label: 'Rejected professional' },
   { uid: 'away-pro', name: 'Jonas Keller', label: 'Away professional' },
-].map((login) => ({ ...login, email: `${login.uid}@bahari.test` }));
+].map((login) => ({ ...login, email: getTestEmail(login.uid) }));
