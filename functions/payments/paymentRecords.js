@@ -1,12 +1,21 @@
 import * as logger from 'firebase-functions/logger';
 
-import { readDocuments } from '../runtime/documents.js';
+import { readDocument, readDocuments } from '../runtime/documents.js';
 import { RefusalError } from '../runtime/RefusalError.js';
 
 /** Returns the payments of a booking, oldest first. Reads inside `transaction` if one is given. */
 export async function readBookingPayments({ db }, bookingId, transaction) {
   const payments = await readDocuments(db.collection('payments').where('bookingId', '==', bookingId), transaction);
   return payments.sort((first, second) => first.attemptNumber - second.attemptNumber);
+}
+
+/** Writes `fields` unless a concurrent call has already recorded the payment's result. */
+export function updatePendingPayment({ db }, paymentId, fields) {
+  const reference = db.doc(`payments/${paymentId}`);
+  return db.runTransaction(async (transaction) => {
+    const { status } = await readDocument(reference, transaction);
+    if (status === 'pending') transaction.update(reference, fields);
+  });
 }
 
 /** Logs an adapter's error, which may hold vendor details, and refuses with a reason that the app can translate. */

@@ -1,36 +1,25 @@
 import { addHours } from 'date-fns/addHours';
 import { differenceInHours } from 'date-fns/differenceInHours';
 
-import { readDocument } from '../runtime/documents.js';
 import { forEachDocument } from '../runtime/forEachDocument.js';
 import { issueRefund } from './issueRefund.js';
-import { recordPaymentResult, syncPayment } from './syncPayment.js';
+import { updatePendingPayment } from './paymentRecords.js';
+import { recordPaymentFailure, syncPayment } from './syncPayment.js';
 
 // A pending payment is checked on every run for a day, then daily, and is recorded as failed after 30 days. The cost
 // of a run therefore depends on recent payments only.
 const CHECK_INTERVAL_HOURS = 24;
 const PAYMENT_TIMEOUT_HOURS = 30 * 24;
 
-function postponeCheck({ db, clock }, paymentId) {
-  const reference = db.doc(`payments/${paymentId}`);
-  return db.runTransaction(async (transaction) => {
-    const { status } = await readDocument(reference, transaction);
-    if (status !== 'pending') return;
-    transaction.update(reference, {
-      nextCheckAt: addHours(clock.getNow(), CHECK_INTERVAL_HOURS),
-      walletChecksum: null,
-    });
-  });
-}
-
 async function reconcilePayment(dependencies, payment) {
   if ((await syncPayment(dependencies, payment)) !== 'pending') return;
 
-  const ageHours = differenceInHours(dependencies.clock.getNow(), payment.createdAt);
+  const now = dependencies.clock.getNow();
+  const ageHours = differenceInHours(now, payment.createdAt);
   if (ageHours >= PAYMENT_TIMEOUT_HOURS) {
-    await recordPaymentResult(dependencies, payment.id, { status: 'failed', amountEgp: payment.amountEgp });
+    await recordPaymentFailure(dependencies, payment.id);
   } else if (ageHours >= CHECK_INTERVAL_HOURS) {
-    await postponeCheck(dependencies, payment.id);
+    await updatePendingPayment(dependencies, payment.id, { nextCheckAt: addHours(now, CHECK_INTERVAL_HOURS) });
   }
 }
 

@@ -1,14 +1,17 @@
 import { addSeconds } from 'date-fns/addSeconds';
 
+import { applyTransition } from '../bookings/applyTransition.js';
 import { confirmBooking, readConfirmationRefusalReason } from '../bookings/confirmBooking.js';
+import { refreshBookingListings } from '../bookings/refreshBookingListings.js';
 import { addBookingNotice } from '../notices/addNotice.js';
 import { readDocument } from '../runtime/documents.js';
 import { tryIssueRefunds } from './issueRefund.js';
-import { readBookingPayments, refuseGatewayError, submitPayment } from './paymentRecords.js';
+import { readBookingPayments, refuseGatewayError, submitPayment, updatePendingPayment } from './paymentRecords.js';
 import { addRefund } from './refundRecords.js';
 
 /** The default timeout of a callable, and so the longest that `startPayment` can wait for the gateway. */
 const SUBMISSION_TIMEOUT_SECONDS = 60;
+const SETTLED_FIELDS = { nextCheckAt: null, walletChecksum: null };
 
 function isSubmissionInProgress({ paymentRef, createdAt, expiresAt }, now) {
   return !paymentRef && now < expiresAt && now < addSeconds(createdAt, SUBMISSION_TIMEOUT_SECONDS);
@@ -20,31 +23,41 @@ async function canConfirm(dependencies, transaction, { booking, payment }) {
   return !(await readConfirmationRefusalReason(dependencies, transaction, booking));
 }
 
-/** Every captured payment either confirms its booking or is refunded in full. */
-async function allocatePayment(dependencies, transaction, payment) {
-  const booking = await readDocument(dependencies.db.doc(`bookings/${payment.bookingId}`), transaction);
-  if (await canConfirm(dependencies, transaction, { booking, payment })) {
-    await confirmBooking(dependencies, transaction, { booking, payment });
-    return;
-  }
+/** Refunds a payment that cannot confirm its booking, and ends the hold if there is one. */
+function returnPayment(dependencies, transaction, { booking, payment }) {
   addRefund(dependencies, transaction, { booking, payment, amountEgp: payment.amountEgp });
   const values = { refundEgp: payment.amountEgp };
   addBookingNotice(dependencies, transaction, { booking, recipientRole: 'rider', kind: 'payment_returned', values });
+  if (booking.status === 'held') {
+    applyTransition(dependencies, transaction, { booking, action: 'releaseHold', role: 'system' });
+  }
 }
 
-/** Records the gateway's final result for a payment, once, together with its effect on the booking. */
-export function recordPaymentResult(dependencies, paymentId, { status, amountEgp, paidAt }) {
+/** Records a captured payment, once. In the same commit it either confirms its booking or is refunded in full. */
+async function recordPaymentSuccess(dependencies, paymentId, { amountEgp, paidAt }) {
   const { db, clock } = dependencies;
   const reference = db.doc(`payments/${paymentId}`);
-  return db.runTransaction(async (transaction) => {
-    const payment = await readDocument(reference, transaction);
-    if (payment.status !== 'pending') return;
 
-    if (status === 'succeeded') {
-      await allocatePayment(dependencies, transaction, { ...payment, amountEgp, paidAt: paidAt ?? clock.getNow() });
-    }
-    transaction.update(reference, { status, amountEgp, nextCheckAt: null, walletChecksum: null });
+  const refundedBooking = await db.runTransaction(async (transaction) => {
+    const record = await readDocument(reference, transaction);
+    if (record.status !== 'pending') return null;
+
+    const payment = { ...record, amountEgp, paidAt: paidAt ?? clock.getNow() };
+    const booking = await readDocument(db.doc(`bookings/${payment.bookingId}`), transaction);
+    const isConfirmable = await canConfirm(dependencies, transaction, { booking, payment });
+    if (isConfirmable) await confirmBooking(dependencies, transaction, { booking, payment });
+    else returnPayment(dependencies, transaction, { booking, payment });
+    transaction.update(reference, { ...SETTLED_FIELDS, status: 'succeeded', amountEgp });
+    return isConfirmable ? null : booking;
   });
+
+  if (!refundedBooking) return;
+  await tryIssueRefunds(dependencies, refundedBooking.id);
+  await refreshBookingListings(dependencies, refundedBooking);
+}
+
+export function recordPaymentFailure(dependencies, paymentId) {
+  return updatePendingPayment(dependencies, paymentId, { ...SETTLED_FIELDS, status: 'failed' });
 }
 
 /** Asks the gateway about a pending `payment`, acts on the answer and returns its status. */
@@ -55,8 +68,8 @@ export async function syncPayment(dependencies, payment) {
   // A crash or a lost reply leaves no paymentRef. Submitting the same idempotency key again recovers it.
   const { paymentRef } = payment.paymentRef ? payment : await submitPayment(dependencies, payment);
   const result = await paymentGateway.getPayment(paymentRef).catch(refuseGatewayError);
-  if (result.status !== 'pending') await recordPaymentResult(dependencies, payment.id, result);
-  if (result.status === 'succeeded') await tryIssueRefunds(dependencies, payment.bookingId);
+  if (result.status === 'succeeded') await recordPaymentSuccess(dependencies, payment.id, result);
+  if (result.status === 'failed') await recordPaymentFailure(dependencies, payment.id);
   return result.status;
 }
 

@@ -28,7 +28,7 @@ export async function scanQrCode(backend, { provider, booking }, input) {
 }
 
 async function reloadBooking(backend, scenario) {
-  return { ...scenario, booking: await backend.readDocument(`bookings/${scenario.booking.id}`) };
+  return { ...scenario, booking: await readBooking(backend, scenario.booking) };
 }
 
 /**
@@ -65,4 +65,21 @@ export async function createCompletedBooking(backend, options) {
   await backend.clock.setNow(getCompletionTime(scenario.booking));
   await backend.runJob('completeBookings');
   return reloadBooking(backend, scenario);
+}
+
+/** Asks to move `booking` to `newSlot`, by default for an unchanged total. Returns `{ rescheduleRequestId }`. */
+export function requestMove({ rider, booking }, newSlot, expectedTotalEgp = booking.totalEgp) {
+  return rider.callFunction('requestReschedule', { bookingId: booking.id, newSlotId: newSlot.id, expectedTotalEgp });
+}
+
+export function cancelBooking(account, booking, expectedRefundEgp) {
+  return account.callFunction('cancelBooking', { bookingId: booking.id, expectedRefundEgp });
+}
+
+export function readBooking(backend, booking) {
+  return backend.readDocument(`bookings/${booking.id}`);
+}
+
+export async function readBookedSeats(backend, slot) {
+  return (await backend.readDocument(`slots/${slot.id}`)).booked;
 }
