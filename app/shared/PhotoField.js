@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Avatar, Cover, IconTile, Stack, Text, Touchable } from '../../components';
+import { RADII, SPACING } from '../../constants/theme';
+import { useLocalization } from '../../context/LocalizationContext';
+import { useMediaUpload } from '../../hooks/useMediaUpload';
+import { MediaSourceSheet } from './MediaSourceSheet';
+import { UploadStatus } from './UploadStatus';
+
+const THUMBNAIL_SIZE = 64;
+
+/**
+ * Uploads the user's 'photo' or 'cover' as soon as it is picked. The server stores its URL, so `photoUrl` comes from a
+ * live document. Without one, a photo shows the initials of `name` and a cover the scene of `spotCode`.
+ */
+export function PhotoField({ kind = 'photo', photoUrl, name, spotCode }) {
+  const { t } = useLocalization();
+  const upload = useMediaUpload(kind);
+  const [isPicking, setIsPicking] = useState(false);
+  const label = photoUrl ? t(`profileEditor.changeImage.${kind}`) : t(`profileEditor.addImage.${kind}`);
+  const hint = upload.disabledReason ?? t(`profileEditor.imageHints.${kind}`);
+
+  return (
+    <Stack gap="md">
+      <Touchable
+        aria-label={label}
+        accessibilityHint={hint}
+        disabled={upload.isRunning || Boolean(upload.disabledReason)}
+        onPress={() => setIsPicking(true)}
+        style={styles.row}
+      >
+        {kind === 'cover' ? (
+          <Cover photoUrl={photoUrl} spotCode={spotCode} style={styles.cover} />
+        ) : (
+          <Avatar name={name} photoUrl={photoUrl} size={THUMBNAIL_SIZE} />
+        )}
+        <Stack flex={1}>
+          <Text variant="subheading">{label}</Text>
+          <Text variant="caption" color="textMuted">
+            {hint}
+          </Text>
+        </Stack>
+        <IconTile icon="camera-outline" size={36} />
+      </Touchable>
+      <UploadStatus upload={upload} />
+      {isPicking ? <MediaSourceSheet title={label} onPick={upload.run} onClose={() => setIsPicking(false)} /> : null}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  cover: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.field },
+});
