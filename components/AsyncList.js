@@ -5,10 +5,12 @@ import { useLocalization } from '../context/LocalizationContext';
 import { useTheme } from '../context/ThemeContext';
 import { AsyncContent } from './AsyncContent';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
+import { useStatusBarBackdrop } from './useStatusBarBackdrop';
 
 /**
  * A padded, virtualized list of `state.data`, or of `items` derived from it. `header` shows in every state and `footer`
  * once the data is ready. Other props, such as `renderItem`, go to the FlatList, which keys rows by `key` or `id`.
+ * `isEdgeToEdge` drops the padding, for a list whose `header` is a HeroHeader.
  */
 export function AsyncList({
   state,
@@ -17,11 +19,13 @@ export function AsyncList({
   empty,
   header,
   footer,
+  isEdgeToEdge,
   contentContainerStyle,
   ...listProps
 }) {
   const { colors } = useTheme();
   const { t } = useLocalization();
+  const { scrollProps, backdrop } = useStatusBarBackdrop(isEdgeToEdge);
   const isReady = state.status === 'ready';
   const hasMore = isReady && state.hasMore;
   const listFooter = (
@@ -38,29 +42,34 @@ export function AsyncList({
   );
 
   return (
-    <FlatList
-      data={isReady ? items : []}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <View style={styles.placeholder}>
-          <AsyncContent state={state} skeleton={skeleton}>
-            {() => empty}
-          </AsyncContent>
-        </View>
-      }
-      ListFooterComponent={isReady ? listFooter : null}
-      refreshControl={<ThemedRefreshControl isRefreshing={state.isRefreshing} onRefresh={state.refresh} />}
-      onEndReached={hasMore ? () => state.loadMore() : undefined}
-      onEndReachedThreshold={0.5}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, contentContainerStyle]}
-      {...listProps}
-    />
+    <>
+      <FlatList
+        data={isReady ? items : []}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <View style={styles.placeholder}>
+            <AsyncContent state={state} skeleton={skeleton}>
+              {() => empty}
+            </AsyncContent>
+          </View>
+        }
+        ListFooterComponent={isReady ? listFooter : null}
+        refreshControl={<ThemedRefreshControl isRefreshing={state.isRefreshing} onRefresh={state.refresh} />}
+        onEndReached={hasMore ? () => state.loadMore() : undefined}
+        onEndReachedThreshold={0.5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, isEdgeToEdge && styles.edgeToEdge, contentContainerStyle]}
+        {...scrollProps}
+        {...listProps}
+      />
+      {backdrop}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  edgeToEdge: { paddingHorizontal: 0, paddingTop: 0 },
   placeholder: { flexGrow: 1 },
   pagingIndicator: { padding: SPACING.lg },
 });

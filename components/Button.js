@@ -19,6 +19,10 @@ const VARIANTS = {
   onImage: { color: 'onImage', background: 'onImageSoft' },
 };
 
+/** A filled button states an amount, which must stay legible while it is disabled, so it turns grey and does not fade. */
+const FILLED_VARIANTS = ['primary', 'danger'];
+const DISABLED_FILL = { color: 'textMuted', background: 'border' };
+
 /**
  * A `disabledReason` disables the button and is shown above it; with an explicit `disabled` it is shown only while
  * that is true. `style` positions the button together with that caption.
@@ -36,7 +40,8 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const { color, background, border = 'transparent' } = VARIANTS[variant];
+  const hasDisabledFill = disabled && FILLED_VARIANTS.includes(variant);
+  const { color, background, border = 'transparent' } = hasDisabledFill ? DISABLED_FILL : VARIANTS[variant];
 
   return (
     <Stack gap="sm" style={style}>
@@ -53,7 +58,7 @@ export function Button({
         style={[
           styles.button,
           isCompact && styles.compact,
-          isLoading && styles.loading,
+          (isLoading || hasDisabledFill) && styles.opaque,
           { backgroundColor: colors[background], borderColor: colors[border] },
         ]}
         {...touchableProps}
@@ -82,5 +87,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.md, borderRadius: RADII.field },
-  loading: { opacity: 0.85 },
+  opaque: { opacity: 1 },
 });

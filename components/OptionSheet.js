@@ -18,8 +18,9 @@ export function OptionSheet({ isVisible, title, options, value, onSelect, onClos
     onSelect(option.value);
   }
 
+  // An action often opens a picker or another sheet, which iOS cannot present while this one is still fading out.
   return (
-    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+    <Sheet isVisible={isVisible} hasExitAnimation={isChoice} title={title} onClose={onClose}>
       <View role={isChoice ? 'radiogroup' : undefined}>
         {options.map((option, index) => (
           <Fragment key={option.value}>

@@ -9,11 +9,17 @@ import { createBeachPath, createRidgePath, createRipplePath, getViewport } from 
 import { SceneKiters } from './SceneKiters';
 import { VerticalGradient } from './VerticalGradient';
 
+const SUN_RADIUS = 22;
+
 function SceneArtwork({ scene, viewport, scrimHeight }) {
   const skyId = useId();
   const seaId = useId();
   const { x, y, width, height, scale } = viewport;
   const { horizonY } = SCENE_CANVAS;
+  const sunY = horizonY - scene.peakHeight * 0.8;
+  const scrim = scrimHeight ? <ImageScrim x={x} y={y} width={width} height={scrimHeight / scale} /> : null;
+  // The landscape keeps its full brightness unless the text reaches down to it.
+  const isTextAboveSun = y + scrimHeight / scale <= sunY - SUN_RADIUS;
 
   return (
     <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`} preserveAspectRatio="xMidYMid slice">
@@ -22,7 +28,8 @@ function SceneArtwork({ scene, viewport, scrimHeight }) {
         <VerticalGradient id={seaId} colors={scene.sea} />
       </Defs>
       <Rect x={x} y={y} width={width} height={horizonY - y} fill={`url(#${skyId})`} />
-      <Circle cx={scene.sunX} cy={horizonY - scene.peakHeight * 0.8} r={22} fill={scene.sun} opacity={0.85} />
+      {isTextAboveSun ? scrim : null}
+      <Circle cx={scene.sunX} cy={sunY} r={SUN_RADIUS} fill={scene.sun} opacity={0.85} />
       <Path d={createRidgePath(viewport, scene.peakHeight)} fill={scene.ridges[0]} />
       <Path d={createRidgePath(viewport, scene.peakHeight * 0.55)} fill={scene.ridges[1]} />
       <Rect x={x} y={horizonY} width={width} height={SCENE_CANVAS.height - horizonY} fill={`url(#${seaId})`} />
@@ -34,7 +41,7 @@ function SceneArtwork({ scene, viewport, scrimHeight }) {
         strokeLinecap="round"
         opacity={0.35}
       />
-      {scrimHeight ? <ImageScrim x={x} y={y} width={width} height={scrimHeight / scale} /> : null}
+      {isTextAboveSun ? null : scrim}
       <SceneKiters colors={scene.kites} />
     </Svg>
   );

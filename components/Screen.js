@@ -5,6 +5,7 @@ import { SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
+import { useStatusBarBackdrop } from './useStatusBarBackdrop';
 
 /**
  * A scrollable body is padded and spaces its children. Pass `isScrollable={false}` for a body that scrolls itself, such
@@ -25,8 +26,11 @@ export function Screen({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { scrollProps, backdrop } = useStatusBarBackdrop(isEdgeToEdge);
   const bodyInset = footer ? 0 : insets.bottom;
-  const bannerSlot = banner ? <View style={styles.banner}>{banner}</View> : null;
+  const bannerSlot = banner ? (
+    <View style={[styles.banner, isEdgeToEdge && { bottom: bodyInset }]}>{banner}</View>
+  ) : null;
 
   return (
     <KeyboardSafeView style={{ paddingTop: isEdgeToEdge ? 0 : insets.top, backgroundColor: colors[background] }}>
@@ -35,6 +39,7 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          {...scrollProps}
           keyboardShouldPersistTaps="handled"
           refreshControl={
             onRefresh ? <ThemedRefreshControl isRefreshing={isRefreshing} onRefresh={onRefresh} /> : undefined
@@ -51,6 +56,7 @@ export function Screen({
       ) : (
         <View style={[styles.fixedBody, { paddingBottom: bodyInset }, contentStyle]}>{children}</View>
       )}
+      {backdrop}
       {isEdgeToEdge ? bannerSlot : null}
       {footer ? (
         <View

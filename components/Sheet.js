@@ -14,10 +14,11 @@ function SheetPanel({ title, subtitle, action, footer, onClose, children }) {
   const { colors } = useTheme();
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
-  const { translateY, panHandlers } = useSheetMotion(onClose);
+  const { translateY, scrimOpacity, panHandlers } = useSheetMotion(onClose);
 
   return (
-    <KeyboardSafeView style={{ backgroundColor: colors.scrim }}>
+    <KeyboardSafeView>
+      <Animated.View style={[StyleSheet.absoluteFill, { opacity: scrimOpacity, backgroundColor: colors.scrim }]} />
       <Pressable
         role="button"
         aria-label={t('common.close')}
@@ -50,14 +51,14 @@ function SheetPanel({ title, subtitle, action, footer, onClose, children }) {
 }
 
 /** A bottom sheet with `title`, `subtitle`, a header `action` (`{ label, onPress }`), a scrolling body and a `footer`. */
-export function Sheet({ isVisible = true, onClose, ...panelProps }) {
+export function Sheet({ isVisible = true, hasExitAnimation = true, onClose, ...panelProps }) {
   return (
     <Modal
       visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={hasExitAnimation ? 'fade' : 'none'}
       aria-label={panelProps.title}
       onRequestClose={() => onClose()}
     >

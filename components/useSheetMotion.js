@@ -40,5 +40,11 @@ export function useSheetMotion(onClose) {
     [onClose, slideIn, translateY],
   );
 
-  return { translateY, panHandlers };
+  const scrimOpacity = translateY.interpolate({
+    inputRange: [0, height / 2],
+    outputRange: [1, 0],
+    extrapolate: 'clamp',
+  });
+
+  return { translateY, scrimOpacity, panHandlers };
 }

@@ -6,6 +6,7 @@ const TOKEN_PAIRS = [
   ...Object.values(TONES).map(({ color, background }) => [color, background]),
   ['text', 'surfaceRaised'],
   ['textMuted', 'primarySoft'],
+  ['textMuted', 'border'],
   ['onPrimary', 'primary'],
   ['onPrimary', 'danger'],
   ['onInverse', 'inverse'],
