@@ -1,10 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-const NOTICE_PARAMS_BY_OWNER_ROLE = {
-  rider: ['riderName'],
-  pro: ['providerName', 'offerTitle', 'meetingNote'],
-  verifier: [],
-};
+const RIDER_NOTICE_PARAMS = ['riderName'];
+const PROVIDER_NOTICE_PARAMS = ['providerName', 'offerTitle', 'meetingNote'];
 const PERSONAL_CONTENT_KEYS = ['authorName', 'text', 'reply', 'photoUrl', 'coverUrl'];
 
 function clearKeys(object, keys) {
@@ -28,8 +25,9 @@ function anonymizeThread({ lastMessage, offerTitle }, user) {
   };
 }
 
-function anonymizeNotice({ translationParams }, user) {
-  return { translationParams: clearKeys(translationParams, NOTICE_PARAMS_BY_OWNER_ROLE[user.role]) };
+function anonymizeNotice({ providerId, translationParams }, user) {
+  const personalParams = providerId === user.id ? PROVIDER_NOTICE_PARAMS : RIDER_NOTICE_PARAMS;
+  return { translationParams: clearKeys(translationParams, personalParams) };
 }
 
 function anonymizeReportTarget({ content, targetId }, user) {
