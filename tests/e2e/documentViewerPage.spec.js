@@ -7,8 +7,26 @@ import { expect, test } from '@playwright/test';
 const require = createRequire(import.meta.url);
 const { VIEWER_HTML } = require('../../services/device/documentViewer/viewerHtml.js');
 
-const readPdfJsBuild = (name) => fs.readFileSync(require.resolve(`pdfjs-dist/legacy/build/${name}.min.mjs`), 'base64');
-const PDFJS_FILES = { 'pdf.mjs': readPdfJsBuild('pdf'), 'pdf.worker.mjs': readPdfJsBuild('pdf.worker') };
+const readPdfJsFile = (filePath) => fs.readFileSync(require.resolve(`pdfjs-dist/${filePath}`), 'base64');
+const PDFJS_FILES = {
+  'pdf.mjs': readPdfJsFile('legacy/build/pdf.min.mjs'),
+  'pdf.worker.mjs': readPdfJsFile('legacy/build/pdf.worker.min.mjs'),
+  'jbig2.wasm': readPdfJsFile('wasm/jbig2.wasm'),
+};
+
+// One page covered by a black CCITT Group 4 image, the encoding of a black-and-white scan.
+const SCANNED_PDF = `%PDF-1.4
+1 0 obj << /Type /Catalog /Pages 2 0 R >> endobj
+2 0 obj << /Type /Pages /Kids [3 0 R] /Count 1 /MediaBox [0 0 80 80] >> endobj
+3 0 obj << /Type /Page /Parent 2 0 R /Contents 4 0 R /Resources << /XObject << /Scan 5 0 R >> >> >> endobj
+4 0 obj << /Length 25 >> stream
+80 0 0 80 0 0 cm /Scan Do
+endstream endobj
+5 0 obj << /Subtype /Image /Width 8 /Height 8 /BitsPerComponent 1 /ColorSpace /DeviceGray /Decode [1 0] /Length 9
+/Filter [/ASCIIHexDecode /CCITTFaxDecode] /DecodeParms [null << /K -1 /Columns 8 /Rows 8 >>] >> stream
+FF001001>
+endstream endobj
+trailer << /Root 1 0 R >>`;
 
 test.use({ isMobile: true, viewport: { width: 390, height: 400 } });
 
@@ -56,6 +74,12 @@ test('the viewer paints the first and the last page of a PDF', async ({ page }) 
   await expect
     .poll(() => page.locator('section:last-of-type canvas').evaluate(readCenterColor))
     .toEqual([0, 0, 255, 255]);
+});
+
+test('the viewer paints a black-and-white scan', async ({ page }) => {
+  await showDocument(page, 'application/pdf', Buffer.from(SCANNED_PDF));
+
+  expect(await page.locator('section canvas').evaluate(readCenterColor)).toEqual([0, 0, 0, 255]);
 });
 
 test('scrolling to the end reports the last page number', async ({ page }) => {

@@ -4,6 +4,9 @@ import { Stack } from '../../../components/Stack';
 import { PALETTES, RADII, SPACING, TYPOGRAPHY } from '../../../constants/theme';
 import { PickerActions } from '../../../services/device/PickerActions';
 
+// An input of type time follows the browser's locale, which may use the 12-hour clock.
+const TIME_INPUT_PROPS = { pattern: '([01][0-9]|2[0-3]):[0-5][0-9]', placeholder: 'HH:MM', title: 'HH:MM' };
+
 function getInputStyle(colorScheme) {
   const colors = PALETTES[colorScheme];
   const { fontFamily, fontSize } = TYPOGRAPHY.subheading;
@@ -19,7 +22,7 @@ function getInputStyle(colorScheme) {
   };
 }
 
-function BrowserPicker({ type, isVisible, value, onConfirm, accessibilityLabel, isDark, ...actionProps }) {
+function BrowserPicker({ inputProps, isVisible, value, onConfirm, accessibilityLabel, isDark, ...actionProps }) {
   const inputRef = useRef(null);
 
   function confirmValue() {
@@ -32,7 +35,7 @@ function BrowserPicker({ type, isVisible, value, onConfirm, accessibilityLabel, 
       <input
         ref={inputRef}
         required
-        type={type}
+        {...inputProps}
         defaultValue={value}
         aria-label={accessibilityLabel}
         style={getInputStyle(isDark ? 'dark' : 'light')}
@@ -43,9 +46,9 @@ function BrowserPicker({ type, isVisible, value, onConfirm, accessibilityLabel, 
 }
 
 export function BrowserTimePicker(props) {
-  return <BrowserPicker {...props} type="time" />;
+  return <BrowserPicker {...props} inputProps={TIME_INPUT_PROPS} />;
 }
 
 export function BrowserDatePicker(props) {
-  return <BrowserPicker {...props} type="date" />;
+  return <BrowserPicker {...props} inputProps={{ type: 'date' }} />;
 }

@@ -41,7 +41,7 @@ export const VIEWER_HTML = /* HTML */ `<!doctype html>
     </head>
     <body>
       <script>
-        const CANVAS_PIXEL_COUNT = 4e6;
+        const CANVAS_PIXEL_COUNT = 1.5e6 * Math.min(devicePixelRatio, 3);
 
         function postToApp(message) {
           window.ReactNativeWebView.postMessage(JSON.stringify(message));
