@@ -1,0 +1,14 @@
+import { memo } from 'react';
+
+import { Card, Divider } from '../../../components';
+import { PhotoField } from '../../shared/PhotoField';
+
+export const ProfileImages = memo(function ProfileImages({ provider }) {
+  return (
+    <Card gap="md">
+      <PhotoField name={provider.displayName} photoUrl={provider.photoUrl} />
+      <Divider />
+      <PhotoField kind="cover" spotCode={provider.spots[0]} photoUrl={provider.coverUrl} />
+    </Card>
+  );
+});
