@@ -1,4 +1,4 @@
-import { COAST_TIME_ZONE, getCoastDate, getCoastTime } from './coastTime.js';
+import { COAST_TIME_ZONE, getCoastTime } from './coastTime.js';
 import { createNumberFormatter, isRtlLocale, replaceNarrowSpaces } from './translator.js';
 
 const DATE_LOCALES = { en: 'en-GB', ar: 'ar-EG-u-nu-latn', pt: 'pt-PT' };
@@ -31,6 +31,8 @@ export function createFormatters(locale) {
     formatRating: createNumberFormatter(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
     formatMoney: (amountEgp) => attachCurrency(locale, formatNumber(amountEgp)),
     formatList: (items) => items.join(locale === 'ar' ? '، ' : ', '),
+    /** Joins the facts of one caption line, skipping the absent ones. */
+    formatDetails: (details) => details.filter(Boolean).join(' • '),
     formatDate,
     formatDayMonth,
     formatLongDate: createDateFormatter(locale, { weekday: 'long', day: 'numeric', month: 'long' }),

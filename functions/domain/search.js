@@ -59,6 +59,7 @@ function createResult({ listing, offers, isAway }) {
   return {
     listing,
     isAway,
+    offers,
     levels: [...new Set(offers.map((offer) => offer.level))],
     lowestPriceEgp: offers.length > 0 ? Math.min(...offers.map((offer) => offer.priceEgp)) : null,
     nextOpenDate: offers.map((offer) => offer.nextOpenDate).sort(compareNullLast)[0] ?? null,
@@ -68,9 +69,9 @@ function createResult({ listing, offers, isAway }) {
 function matchListing(listing, criteria) {
   if (!matchesAny(criteria.providerTypes, [listing.type])) return null;
 
-  const offers = Object.values(listing.offers)
-    .filter((offer) => matchesOfferTerms(offer, criteria))
-    .map((offer) => ({ ...offer, nextOpenDate: findNextOpenDate(offer, listing, criteria) }));
+  const offers = Object.entries(listing.offers)
+    .filter(([, offer]) => matchesOfferTerms(offer, criteria))
+    .map(([id, offer]) => ({ ...offer, id, nextOpenDate: findNextOpenDate(offer, listing, criteria) }));
   if (offers.length === 0 && !matchesOnProfile(listing, criteria)) return null;
   if (criteria.fromDate === null)
     return createResult({ listing, offers, isAway: isAwayOnDate(listing, criteria.today) });
@@ -84,7 +85,10 @@ function compareOfferPresence(first, second) {
   return Number(first.lowestPriceEgp === null) - Number(second.lowestPriceEgp === null);
 }
 
-/** Filters and sorts one spot's listings. `awayResults` are the providers who match except for being away. */
+/**
+ * Filters and sorts one spot's listings. A result's `offers` are the matching ones. `awayResults` are the providers who
+ * match except for being away.
+ */
 export function searchListings({ listings, filters, sortOrder, now }) {
   const criteria = { ...filters, today: getCoastDate(now), currentTime: getCoastTime(now) };
   const matches = listings
