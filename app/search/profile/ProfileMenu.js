@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { IconButton, OptionSheet } from '../../../components';
+import { useAuth } from '../../../context/AuthContext';
+import { useLocalization } from '../../../context/LocalizationContext';
+import { useServices } from '../../../context/ServicesContext';
+import { ReportSheet } from '../../reports/ReportSheet';
+import { BlockSheet } from './BlockSheet';
+
+export function ProfileMenu({ provider }) {
+  const navigation = useNavigation();
+  const { device } = useServices();
+  const { uid, role, user } = useAuth();
+  const { t } = useLocalization();
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const closeSheet = () => setOpenSheetName(null);
+
+  const shareOption = { value: 'share', icon: 'share-outline', label: t('profile.menu.share') };
+  const reportOption = { value: 'report', icon: 'flag-outline', label: t('profile.menu.report') };
+  const blockOption = user?.blockedUserIds.includes(provider.id)
+    ? { value: 'unblock', icon: 'lock-open-outline', label: t('profile.menu.unblock') }
+    : { value: 'block', icon: 'ban-outline', label: t('profile.menu.block'), isDanger: true };
+
+  function shareProfile() {
+    const message = t('profile.menu.shareMessage', { name: provider.displayName });
+    device.share({ message, url: device.createLink(`providers/${provider.id}`) });
+  }
+
+  function handleSelect(optionValue) {
+    if (optionValue === 'share') shareProfile();
+    else if (role) setOpenSheetName(optionValue);
+    else navigation.navigate('Welcome');
+  }
+
+  return (
+    <>
+      <IconButton
+        variant="onImage"
+        icon="ellipsis-horizontal"
+        label={t('common.more')}
+        onPress={() => setOpenSheetName('menu')}
+      />
+      <OptionSheet
+        isVisible={openSheetName === 'menu'}
+        title={provider.displayName}
+        options={uid === provider.id ? [shareOption] : [shareOption, reportOption, blockOption]}
+        onSelect={handleSelect}
+        onClose={closeSheet}
+      />
+      {openSheetName === 'report' ? (
+        <ReportSheet targetType="provider" targetId={provider.id} onClose={closeSheet} />
+      ) : null}
+      {openSheetName === 'block' || openSheetName === 'unblock' ? (
+        <BlockSheet provider={provider} operation={openSheetName} onClose={closeSheet} />
+      ) : null}
+    </>
+  );
+}
