@@ -139,3 +139,18 @@ export function buildCheckInCredential(overrides) {
     ...overrides,
   };
 }
+
+export function buildReview(overrides) {
+  return {
+    id: 'booking-1',
+    bookingId: 'booking-1',
+    providerId: 'pro-1',
+    riderId: 'rider-1',
+    riderFirstName: 'Lena',
+    stars: 5,
+    text: 'On the board by my third lesson.',
+    reply: null,
+    createdAt: NOW,
+    ...overrides,
+  };
+}
