@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Banner, Card, Sheet, TextLink } from '../../../components';
+import { Banner, Sheet, TextLink } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useServices } from '../../../context/ServicesContext';
 import { providerProfileSchema } from '../../../functions/domain/schemas/providers';
@@ -51,9 +51,7 @@ export function ProfileForm({ provider }) {
       <ProfileImages provider={provider} />
       <ProfileFields form={form} isTypeLocked={isProviderTypeLocked(provider)} />
       <Sheet isVisible={isPreviewing} title={t('profileEditor.previewTitle')} onClose={() => setIsPreviewing(false)}>
-        <Card padding="none">
-          <ProfilePreview provider={{ ...provider, ...form.values }} />
-        </Card>
+        <ProfilePreview provider={{ ...provider, ...form.values }} />
       </Sheet>
       <UnsavedChangesGuard form={form} />
     </AppScreen>

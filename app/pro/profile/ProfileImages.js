@@ -1,6 +1,7 @@
 import { memo } from 'react';
 
 import { Card, Divider } from '../../../components';
+import { getCoverSpotCode } from '../../search/getCoverSpotCode';
 import { PhotoField } from '../../shared/PhotoField';
 
 export const ProfileImages = memo(function ProfileImages({ provider }) {
@@ -8,7 +9,7 @@ export const ProfileImages = memo(function ProfileImages({ provider }) {
     <Card gap="md">
       <PhotoField name={provider.displayName} photoUrl={provider.photoUrl} />
       <Divider />
-      <PhotoField kind="cover" spotCode={provider.spots[0]} photoUrl={provider.coverUrl} />
+      <PhotoField kind="cover" spotCode={getCoverSpotCode(provider.id)} photoUrl={provider.coverUrl} />
     </Card>
   );
 });

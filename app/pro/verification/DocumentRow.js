@@ -11,7 +11,7 @@ import { RemoveDocumentSheet } from './RemoveDocumentSheet';
 const STATUS_TONES = { uploaded: 'info', pending: 'warning', approved: 'success', rejected: 'danger' };
 
 export function DocumentRow({ document }) {
-  const { t, formatDateWithYear } = useLocalization();
+  const { t, formatDateWithYear, formatDetails } = useLocalization();
   const [openModal, setOpenModal] = useState(null);
   const closeModal = () => setOpenModal(null);
   const labelParams = { document: t(`catalog.documentKinds.${document.kind}`) };
@@ -24,7 +24,7 @@ export function DocumentRow({ document }) {
         <Stack flex={1} gap="xs" align="start">
           <Badge tone={STATUS_TONES[document.status]} label={t(`verification.documentStatuses.${document.status}`)} />
           <Text variant="caption" color="textMuted">
-            {`${fileType} · ${formatDateWithYear(document.uploadedAt)}`}
+            {formatDetails([fileType, formatDateWithYear(document.uploadedAt)])}
           </Text>
         </Stack>
         <IconButton

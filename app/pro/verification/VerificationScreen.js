@@ -56,7 +56,9 @@ export function VerificationScreen() {
         {() => (
           <>
             <StatusCard provider={provider} />
-            {provider.verificationStatus === 'verified' ? <CertificateStatus provider={provider} /> : null}
+            {provider.verificationStatus === 'verified' && provider.certificate ? (
+              <CertificateStatus provider={provider} />
+            ) : null}
             {isProviderTypeLocked(provider) ? null : <SavedTypeField type={provider.type} />}
             <SectionHeader title={t('verification.documents')} />
             {DOCUMENT_KINDS.map((kind) => (

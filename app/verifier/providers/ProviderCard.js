@@ -24,6 +24,7 @@ function ReviewSummary({ provider: { verificationStatus, reviewRequestedAt, reje
       </Text>
     );
   }
+  if (!certificate) return null;
 
   const date = formatDateWithYear(certificate.expiresOn);
   return isCertificateExpired({ certificate, now }) ? (
@@ -35,7 +36,7 @@ function ReviewSummary({ provider: { verificationStatus, reviewRequestedAt, reje
 
 export const ProviderCard = memo(function ProviderCard({ provider, now }) {
   const navigation = useNavigation();
-  const { t, formatList } = useLocalization();
+  const { t, formatDetails, formatList } = useLocalization();
   const spotNames = formatList(provider.spots.map((code) => t(`catalog.spots.${code}`)));
 
   return (
@@ -51,7 +52,7 @@ export const ProviderCard = memo(function ProviderCard({ provider, now }) {
               {provider.ticked ? <Tick /> : null}
             </Row>
             <Text variant="caption" color="textMuted" numberOfLines={1}>
-              {[t(`catalog.providerTypes.${provider.type}`), spotNames].filter(Boolean).join(' · ')}
+              {formatDetails([t(`catalog.providerTypes.${provider.type}`), spotNames])}
             </Text>
           </Stack>
           <Row gap="xs" isWrapping>

@@ -7,7 +7,7 @@ import { formatWaitingTime } from './formatWaitingTime';
 const STATUS_TONES = { none: 'neutral', pending: 'warning', verified: 'success', rejected: 'danger' };
 
 export function ReviewHeader({ provider: { displayName, type, ticked, verificationStatus, reviewRequestedAt } }) {
-  const { t } = useLocalization();
+  const { t, formatDetails } = useLocalization();
   const now = useNow();
   const waitingTime = reviewRequestedAt && formatWaitingTime(t, { reviewRequestedAt, now });
 
@@ -15,7 +15,7 @@ export function ReviewHeader({ provider: { displayName, type, ticked, verificati
     <BackHeader
       title={displayName}
       titleAccessory={ticked ? <Tick /> : null}
-      subtitle={[t(`catalog.providerTypes.${type}`), waitingTime].filter(Boolean).join(' · ')}
+      subtitle={formatDetails([t(`catalog.providerTypes.${type}`), waitingTime])}
       trailing={
         <Badge
           tone={STATUS_TONES[verificationStatus]}
