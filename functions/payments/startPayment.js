@@ -32,7 +32,7 @@ function addPayment({ db, clock }, transaction, { booking, method, walletChecksu
     throw new RefusalError('too_many_payment_attempts', message, { limit: MAX_PAYMENT_ATTEMPTS });
   }
   const now = clock.getNow();
-  const reference = db.collection('payments').doc();
+  const reference = db.doc(`payments/${booking.id}_${attemptNumber}`);
   const fields = {
     bookingId: booking.id,
     riderId: booking.riderId,
