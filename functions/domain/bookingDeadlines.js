@@ -13,6 +13,12 @@ export function getHoldExpiry(now) {
   return addMinutes(now, HOLD_MINUTES);
 }
 
+/** Returns the seconds left of a hold made at `heldAt`, or null if `now` lies outside the hold. */
+export function getHoldSecondsLeft({ heldAt, now }) {
+  const expiresAt = getHoldExpiry(heldAt);
+  return heldAt <= now && now < expiresAt ? Math.ceil((expiresAt - now) / 1000) : null;
+}
+
 export function getScanWindow({ start }) {
   return { opensAt: subHours(start, 2), closesAt: addHours(start, 3) };
 }

@@ -26,9 +26,20 @@ export function getRefundEgp({ depositEgp, refundPercent }) {
   return Math.round((depositEgp * refundPercent) / 100);
 }
 
+/** Returns false if a cancellation by `role` refunds the whole deposit whatever the policy. */
+export function isPolicyApplied({ booking, role }) {
+  return role === 'rider' && !booking.isProviderRejected;
+}
+
 /** Returns what the rider gets back when `role` cancels `booking` at `now`. */
 export function getCancellationRefund({ booking, role, now }) {
-  const isPolicyApplied = role === 'rider' && !booking.isProviderRejected;
-  const refundPercent = isPolicyApplied ? getRefundPercent({ policy: booking.policy, start: booking.start, now }) : 100;
-  return { refundPercent, refundEgp: getRefundEgp({ depositEgp: booking.depositEgp, refundPercent }) };
+  const { policy, start, depositEgp } = booking;
+  const refundPercent = isPolicyApplied({ booking, role }) ? getRefundPercent({ policy, start, now }) : 100;
+  return { refundPercent, refundEgp: getRefundEgp({ depositEgp, refundPercent }) };
+}
+
+/** Returns the steps of the booking's policy with their amounts, earliest first. The last has no `deadline`. */
+export function listRefundSteps({ policy, start, depositEgp }) {
+  const steps = [...getRefundDeadlines({ policy, start }), { refundPercent: 0, deadline: null }];
+  return steps.map((step) => ({ ...step, refundEgp: getRefundEgp({ depositEgp, refundPercent: step.refundPercent }) }));
 }

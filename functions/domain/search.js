@@ -46,13 +46,19 @@ function matchesOnProfile(listing, { languages, level, minPriceEgp, maxPriceEgp,
   return Object.keys(listing.offers).length === 0 && !hasOfferFilter && matchesAny(languages, listing.languages);
 }
 
-function findNextOpenDate(offer, listing, { fromDate, toDate, riders, today, currentTime }) {
+/** Returns, in order, the dates on which `offer`, an entry of `listing.offers`, still has a slot for `riders`. */
+export function listOpenDates(offer, listing, { riders, today, currentTime }) {
   const isOpenOnDate = (date) =>
-    (fromDate === null || (fromDate <= date && date <= toDate)) &&
     (date > today || (date === today && offer.openDates[date].lastStartTime > currentTime)) &&
     offer.openDates[date].freeSeats >= riders &&
     !isAwayOnDate(listing, date);
-  return Object.keys(offer.openDates).sort().find(isOpenOnDate) ?? null;
+  return Object.keys(offer.openDates).sort().filter(isOpenOnDate);
+}
+
+function findNextOpenDate(offer, listing, criteria) {
+  const { fromDate, toDate } = criteria;
+  const isInRange = (date) => fromDate === null || (fromDate <= date && date <= toDate);
+  return listOpenDates(offer, listing, criteria).find(isInRange) ?? null;
 }
 
 function createResult({ listing, offers, isAway }) {
