@@ -1,0 +1,13 @@
+import { useLocalization } from '../../context/LocalizationContext';
+
+/** Returns the display texts of `booking`, with substitutes for the copies that an account deletion erased. */
+export function useBookingLabels(booking) {
+  const { t } = useLocalization();
+  return {
+    offerTitle: booking.offerTitle ?? t('common.deletedOffer'),
+    providerName: booking.providerName ?? t('common.deletedUser'),
+    riderName: booking.riderName ?? t('common.deletedUser'),
+    spotName: t(`catalog.spots.${booking.spotCode}`),
+    riderCount: t('common.riders', { count: booking.riders }),
+  };
+}
