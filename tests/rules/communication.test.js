@@ -21,7 +21,7 @@ describe('messages', () => {
     ['sentAt', 'the device time', 'denied', new Date()],
     ['bookingId', 'a missing booking', 'denied', 'booking-2'],
     ['bookingId', 'a path', 'denied', 'a/b'],
-    ['unknown', 'a string', 'denied', 'a'],
+    ['deliveredAt', 'an instant', 'denied', NOW],
     ['id', 'text with a space', 'denied', 'message 1'],
   ])('sending with %s set to %s is %s', async (field, _, expected, value) => {
     expect(await clients.rider.set('messages', { ...riderMessage, [field]: value })).toBe(expected);

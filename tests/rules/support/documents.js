@@ -16,7 +16,7 @@ const riderId = 'rider-1';
 /** One document of each collection, with every field of the data model. */
 export const DOCUMENTS = {
   users: buildUser(),
-  providers: buildProvider({ awayFrom: '2027-03-08', awayUntil: '2027-03-12' }),
+  providers: buildProvider({ awayFrom: '2027-03-08', awayUntil: '2027-03-12', certificateReminderOn: '2027-10-31' }),
   documents: {
     id: 'document-1',
     providerId,
@@ -63,7 +63,7 @@ export const DOCUMENTS = {
   },
   // The rules compare `chatClosesAt` with the emulator's real time, not with NOW.
   bookings: buildBooking({ chatClosesAt: new Date('2999-01-01T00:00:00Z') }),
-  checkInCredentials: buildCheckInCredential(),
+  checkInCredentials: buildCheckInCredential({ scanRequestId: null }),
   payments: {
     id: 'payment-1',
     bookingId,
@@ -73,6 +73,10 @@ export const DOCUMENTS = {
     status: 'pending',
     paymentRef: null,
     checkoutUrl: null,
+    attemptNumber: 1,
+    expiresAt: NOW,
+    nextCheckAt: NOW,
+    walletChecksum: null,
     createdAt: NOW,
   },
   refunds: {
@@ -82,7 +86,9 @@ export const DOCUMENTS = {
     paymentId: 'payment-1',
     amountEgp: 300,
     status: 'pending',
+    paymentRef: 'gateway-payment-1',
     refundRef: null,
+    failureCount: 0,
     createdAt: NOW,
   },
   rescheduleRequests: {
@@ -144,9 +150,11 @@ export const DOCUMENTS = {
     translationParams: { providerName: 'Salma H.' },
     subjectUserId: providerId,
     read: false,
+    pushedAt: null,
     createdAt: NOW,
   },
   waitlist: { id: 'pro-1_rider-1', providerId, riderId, createdAt: NOW, notifiedAt: null },
+  waitlistTasks: { id: providerId, providerId, createdAt: NOW },
   reports: {
     id: 'report-1',
     reporterId: riderId,
