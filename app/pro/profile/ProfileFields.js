@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card, ChipGroup, Stepper, TextField } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
@@ -37,6 +38,7 @@ export function ProfileFields({ form, isTypeLocked }) {
         label={t('profileEditor.bio')}
         placeholder={t('profileEditor.bioPlaceholder')}
         characterLimit={MAX_LONG_TEXT_LENGTH}
+        inputStyle={styles.bio}
         {...form.getTextFieldProps('bio')}
       />
       <ProviderTypeField isLocked={isTypeLocked} {...getChoiceProps('type')} />
@@ -69,3 +71,7 @@ export function ProfileFields({ form, isTypeLocked }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  bio: { minHeight: 124 },
+});

@@ -34,7 +34,7 @@ export function CertificateStatus({ provider }) {
         />
         <ListRow
           icon="calendar-outline"
-          title={certificate.issuer}
+          title={t('verification.certificate.issuedBy', { issuer: certificate.issuer })}
           subtitle={
             isCertificateExpired({ certificate, now })
               ? t('verification.certificate.expiredOn', { date })

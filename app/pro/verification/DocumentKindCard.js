@@ -45,7 +45,7 @@ export function DocumentKindCard({ provider, documents, kind, upload }) {
       {documents
         .filter((document) => document.kind === kind)
         .map((document) => (
-          <DocumentRow key={document.id} document={document} />
+          <DocumentRow key={document.id} provider={provider} document={document} />
         ))}
       <UploadStatus upload={upload} />
       {refusalReason || upload.isRunning ? null : (

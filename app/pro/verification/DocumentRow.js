@@ -10,12 +10,14 @@ import { RemoveDocumentSheet } from './RemoveDocumentSheet';
 
 const STATUS_TONES = { uploaded: 'info', pending: 'warning', approved: 'success', rejected: 'danger' };
 
-export function DocumentRow({ document }) {
+export function DocumentRow({ provider, document }) {
   const { t, formatDateWithYear, formatDetails } = useLocalization();
   const [openModal, setOpenModal] = useState(null);
   const closeModal = () => setOpenModal(null);
   const labelParams = { document: t(`catalog.documentKinds.${document.kind}`) };
   const fileType = document.mime === 'application/pdf' ? t('verification.pdfFile') : t('verification.photoFile');
+  // The status card already shows the provider's reason.
+  const hasOwnReason = document.status === 'rejected' && document.rejectionReason !== provider.rejectionReason;
 
   return (
     <>
@@ -42,7 +44,7 @@ export function DocumentRow({ document }) {
           />
         ) : null}
       </Row>
-      {document.rejectionReason ? (
+      {hasOwnReason ? (
         <Text isUserText variant="label" color="danger">
           {document.rejectionReason}
         </Text>

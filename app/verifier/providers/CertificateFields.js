@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Row, SelectField, TextField } from '../../../components';
+import { Row, SelectField, Text, TextField } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
@@ -26,6 +26,9 @@ export function CertificateFields({ form }) {
 
   return (
     <>
+      <Text variant="caption" color="textMuted">
+        {t('verifier.certificate.prompt')}
+      </Text>
       <Row gap="sm" align="start">
         <TextField
           label={t('verifier.certificate.issuer')}

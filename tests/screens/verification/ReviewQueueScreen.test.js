@@ -6,6 +6,9 @@ import { renderScreen } from '../../support/renderScreen';
 import { buildNewProvider, buildPendingProvider } from './fixtures';
 import { pressControl } from './pressControl';
 
+// FlatList renders in batches on a timer, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 const PROVIDERS_BY_STATUS = {
   verified: [buildProvider()],
   rejected: [buildNewProvider({ verificationStatus: 'rejected', rejectionReason: 'The scan is blurred.' })],
