@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
+import { AUDIT_ACTIONS } from '../../../functions/domain/verification';
 import { useQuery } from '../../../hooks/useQuery';
 
 const ACTION_APPEARANCES = {
@@ -26,6 +27,12 @@ const ACTION_APPEARANCES = {
   report_upheld: { icon: 'flag-outline', tone: 'danger' },
   report_dismissed: { icon: 'flag-outline', tone: 'neutral' },
 };
+
+/** The last approval and the verification that it causes have the same `createdAt`. */
+function compareNewestFirst(first, second) {
+  const actionOrder = AUDIT_ACTIONS.indexOf(second.action) - AUDIT_ACTIONS.indexOf(first.action);
+  return second.createdAt - first.createdAt || actionOrder;
+}
 
 function HistoryEntry({ entry: { action, documentKind, reason, createdAt } }) {
   const { t, formatList, formatDateWithYear, formatTime } = useLocalization();
@@ -62,7 +69,7 @@ export const ProviderHistory = memo(function ProviderHistory({ providerId }) {
             {entries.length === 0 ? (
               <EmptyState isCompact icon="time-outline" message={t('verifier.history.empty')} />
             ) : null}
-            {entries.map((entry) => (
+            {[...entries].sort(compareNewestFirst).map((entry) => (
               <HistoryEntry key={entry.id} entry={entry} />
             ))}
             {history.hasMore ? (

@@ -1,3 +1,5 @@
+import { useEffect, useRef } from 'react';
+
 import { Banner, Card, EmptyState } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { hasPendingDocument } from '../../../functions/domain/verification';
@@ -17,13 +19,20 @@ import { useTick } from './useTick';
 
 export function ProviderReview({ provider, documents }) {
   const { t } = useLocalization();
+  const scrollRef = useRef(null);
   const tick = useTick(provider);
   const review = useDocumentReview({ documents, onLastApproval: tick.grantIfRequested });
   const { document, certificateForm } = review;
   const hasPendingCertificate = hasPendingDocument(documents.filter(({ kind }) => kind === 'certificate'));
 
+  // Brings the outcome of a decision, and the next document to decide on, into view.
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [document?.id, provider.verificationStatus]);
+
   return (
     <AppScreen
+      scrollRef={scrollRef}
       header={<ReviewHeader provider={provider} />}
       // The key keeps a reason that was typed for one document from being sent for the next.
       footer={review.isPending ? <DecisionButtons key={document.id} provider={provider} review={review} /> : null}

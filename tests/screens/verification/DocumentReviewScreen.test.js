@@ -92,6 +92,13 @@ describe('states', () => {
     expect(screen.getByText('Rejected: ID')).toBeOnTheScreen();
     expect(screen.getByText('Cut off.')).toBeOnTheScreen();
   });
+
+  test('lists a verification above the simultaneous approval that caused it', async () => {
+    const approval = buildAuditEntry({ action: 'document_approved', documentKind: 'id' });
+    await renderReview({ listAuditEntries: [approval, buildAuditEntry({ action: 'verification_approved' })] });
+
+    expect(screen.getAllByText(/Professional verified|Approved: ID/)[0]).toHaveTextContent('Professional verified');
+  });
 });
 
 describe('viewer', () => {
