@@ -16,8 +16,8 @@ import { ProfileSummary } from './ProfileSummary';
 import { ProfileTopBar } from './ProfileTopBar';
 import { useOfferSelection } from './useOfferSelection';
 
-const COVER_HEIGHT = 156;
-const OPAQUE_BAR_SCROLL_OFFSET = 56;
+const COVER_HEIGHT = 124;
+const OPAQUE_BAR_SCROLL_OFFSET = 32;
 
 function ProfileOverview({ provider, selection }) {
   const { t } = useLocalization();

@@ -8,6 +8,7 @@ import { ExpandableText } from './ExpandableText';
 import { VerificationBanner } from './VerificationBanner';
 
 const AVATAR_SIZE = 84;
+const MAX_TITLE_LENGTH = 32;
 
 /** Must follow a cover directly, because its avatar overlaps the view above it. */
 export function ProfileSummary({ provider }) {
@@ -20,7 +21,7 @@ export function ProfileSummary({ provider }) {
       <Stack gap="xs">
         <Avatar hasRing size={AVATAR_SIZE} name={provider.displayName} photoUrl={provider.photoUrl} />
         <Row gap="sm">
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={provider.displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
             {provider.displayName}
           </Text>
           {provider.ticked ? <Tick size={20} /> : null}

@@ -33,6 +33,6 @@ export function SpotMap({ spots, selectedSpotCode, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, minHeight: 360 },
+  card: { flex: 1, minHeight: 260 },
   map: { flex: 1 },
 });
