@@ -30,7 +30,7 @@ export const DOCUMENTS = {
     certificate: null,
     certificateNumber: null,
   },
-  mediaFiles: { id: 'file-1', userId: providerId, kind: 'photo', fileKey: 'public/pro-1/photo' },
+  mediaFiles: { id: 'file-1', userId: providerId, kind: 'photo', fileKey: 'public/pro-1/photo', discardAt: null },
   auditLog: {
     id: 'entry-1',
     providerId,
@@ -38,6 +38,7 @@ export const DOCUMENTS = {
     action: 'tick_granted',
     documentKind: null,
     reason: null,
+    reportId: null,
     createdAt: NOW,
   },
   pushTokens: { id: 'token-hash', userId: riderId, token: 'token', platform: 'ios', createdAt: NOW },
@@ -125,6 +126,7 @@ export const DOCUMENTS = {
     stars: 4,
     text: 'Calm and clear.',
     reply: null,
+    repliedAt: null,
     createdAt: NOW,
   },
   messages: { id: 'message-1', bookingId, senderId: riderId, text: 'See you at ten.', sentAt: NOW },
@@ -167,6 +169,7 @@ export const DOCUMENTS = {
     content: { text: 'Nine seasons on the lagoon.' },
     status: 'open',
     resolution: null,
+    resolutionReason: '',
     createdAt: NOW,
   },
 };
