@@ -5,6 +5,17 @@ import { normalizeEmail } from '../functions/domain/normalization.js';
 import { readDocument } from '../functions/runtime/documents.js';
 import { runAdminCommand } from './runAdminCommand.js';
 
+async function assertRoleCanChange(db, user, email) {
+  if (user.deletionRequestedAt) throw new Error(`Account "${email}" has requested deletion.`);
+  if (user.role === 'pro') {
+    throw new Error(`Account "${email}" has role "pro" and could review its own documents. Use a separate account.`);
+  }
+  const bookings = await db.collection('bookings').where('riderId', '==', user.id).limit(1).get();
+  if (!bookings.empty) {
+    throw new Error(`Account "${email}" has bookings, which a verifier cannot manage. Use a separate account.`);
+  }
+}
+
 async function grantVerifierRole({ db, auth }, typedEmail) {
   const email = normalizeEmail(typedEmail);
   const [authUser] = (await auth.getUsers([{ email }])).users;
@@ -14,12 +25,8 @@ async function grantVerifierRole({ db, auth }, typedEmail) {
   const { uid, displayName } = authUser;
   const userReference = db.doc(`users/${uid}`);
   const user = await readDocument(userReference);
-  if (user?.deletionRequestedAt) throw new Error(`Account "${email}" has requested deletion.`);
-  if (user?.role === 'pro') {
-    throw new Error(`Account "${email}" has role "pro" and could review its own documents. Use a separate account.`);
-  }
-
   if (user) {
+    await assertRoleCanChange(db, user, email);
     await userReference.update({ role: 'verifier' });
     await auth.setCustomUserClaims(uid, { role: 'verifier' });
   } else {
