@@ -3,7 +3,7 @@ import { addDaysToDate, getCoastDate } from './coastTime.js';
 export const MAX_OTHER_DOCUMENTS = 10;
 const CERTIFICATE_REMINDER_DAYS = 30;
 
-/** The values of `auditLog.action`. Each is also the kind of the notice that the provider gets. */
+/** The `auditLog.action` of each verification decision, which is also the kind of the provider's notice. */
 export const AUDIT_ACTIONS = [
   'document_approved',
   'document_rejected',
