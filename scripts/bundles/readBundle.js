@@ -6,14 +6,13 @@ export function readBundle(outputDirectory, platform) {
   const readFile = (relativePath) => fs.readFileSync(path.join(outputDirectory, relativePath));
   const { bundle, assets } = JSON.parse(readFile('metadata.json')).fileMetadata[platform];
   const bytecode = readFile(bundle);
-  const assetPaths = [...new Set(assets.map((asset) => asset.path))];
 
   return {
     bytecode,
     modulePaths: JSON.parse(readFile(`${bundle}.map`)).sources,
     byteCounts: {
       bytecode: bytecode.length,
-      assets: assetPaths.reduce((total, assetPath) => total + readFile(assetPath).length, 0),
+      assets: assets.reduce((total, asset) => total + readFile(asset.path).length, 0),
     },
   };
 }
