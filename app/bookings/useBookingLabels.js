@@ -8,6 +8,7 @@ export function useBookingLabels(booking) {
     providerName: booking.providerName ?? t('common.deletedUser'),
     riderName: booking.riderName ?? t('common.deletedUser'),
     spotName: t(`catalog.spots.${booking.spotCode}`),
-    riderCount: t('common.riders', { count: booking.riders }),
+    // A no-break space keeps the number with its noun at the end of a caption.
+    riderCount: t('common.riders', { count: booking.riders }).replace(' ', '\u00a0'),
   };
 }

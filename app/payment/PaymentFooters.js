@@ -1,8 +1,9 @@
-import { Banner, Button, Icon, Row, Text } from '../../components';
+import { Banner, Button } from '../../components';
 import { useLocalization } from '../../context/LocalizationContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { ActionButton } from '../shared/ActionButton';
+import { FooterNote } from './FooterNote';
 
 export function PayFooter({ form: { submission, submitForm }, depositEgp, isDeclined }) {
   const { t, formatMoney } = useLocalization();
@@ -11,12 +12,7 @@ export function PayFooter({ form: { submission, submitForm }, depositEgp, isDecl
       {isDeclined && !submission.error ? (
         <Banner tone="danger" title={t('payment.declined.title')} message={t('payment.declined.message')} />
       ) : (
-        <Row gap="xs" justify="center">
-          <Icon name="lock-closed" size={14} color="textMuted" />
-          <Text variant="caption" color="textMuted">
-            {t('payment.cardSafety')}
-          </Text>
-        </Row>
+        <FooterNote icon="lock-closed" text={t('payment.cardSafety')} />
       )}
       <ActionButton
         action={submission}

@@ -1,32 +1,33 @@
-import { Icon, Row, Stack, Text } from '../../../components';
+import { Text } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { getRefundDeadlines } from '../../../functions/domain/refunds';
 import { useNow } from '../../../hooks/useNow';
+import { FooterNote } from '../../payment/FooterNote';
 
-/** States `policy` as the refund deadlines that are still ahead for a session at `start`. */
-export function PolicyDeadlines({ policy, start }) {
+/** Returns one sentence for each refund deadline of `policy` that is still ahead for a session at `start`. */
+function useDeadlineSentences({ policy, start }) {
   const { t, formatDateTime } = useLocalization();
   const now = useNow();
-  const [nextStep, ...laterSteps] = getRefundDeadlines({ policy, start })
+  return getRefundDeadlines({ policy, start })
     .filter(({ deadline }) => now <= deadline)
     .map(({ refundPercent, deadline }) =>
       t(`payment.policy.refundUntil.${refundPercent}`, { deadline: formatDateTime(deadline) }),
     );
+}
 
+export function NextDeadline({ policy, start }) {
+  const { t } = useLocalization();
+  const [sentence] = useDeadlineSentences({ policy, start });
+  if (sentence) return <FooterNote icon="refresh-circle-outline" color="success" text={sentence} />;
+  return <FooterNote icon="alert-circle-outline" color="warning" text={t('payment.policy.noRefund')} />;
+}
+
+export function LaterDeadlines({ policy, start }) {
+  const { t } = useLocalization();
+  const [, ...sentences] = useDeadlineSentences({ policy, start });
   return (
-    <Row accessible gap="sm" align="start">
-      <Icon
-        name={nextStep ? 'refresh-circle-outline' : 'alert-circle-outline'}
-        color={nextStep ? 'success' : 'warning'}
-      />
-      <Stack flex={1}>
-        <Text variant="caption" weight="medium">
-          {nextStep ?? t('payment.policy.noRefund')}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {[...laterSteps, t('profile.offers.providerCancellation')].join(' ')}
-        </Text>
-      </Stack>
-    </Row>
+    <Text variant="caption" color="textMuted">
+      {[...sentences, t('profile.offers.providerCancellation')].join(' ')}
+    </Text>
   );
 }

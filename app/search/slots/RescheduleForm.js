@@ -9,7 +9,7 @@ import { useAction } from '../../../hooks/useAction';
 import { ActionButton } from '../../shared/ActionButton';
 import { AppScreen } from '../../shared/AppScreen';
 import { BackHeader } from '../../shared/BackHeader';
-import { ReschedulePrice } from './ReschedulePrice';
+import { CashChangeNote, ReschedulePrice } from './ReschedulePrice';
 import { SlotCalendar } from './SlotCalendar';
 import { useDateSelection } from './useDateSelection';
 import { useSlotSelection } from './useSlotSelection';
@@ -19,7 +19,12 @@ export function RescheduleForm({ booking, provider, offer, offerField }) {
   const navigation = useNavigation();
   const { api } = useServices();
   const { t, formatDateTime } = useLocalization();
-  const dateSelection = useDateSelection({ offer, fromDate: addDaysToDate(booking.date, 1), minSeats: booking.riders });
+  const dateSelection = useDateSelection({
+    offer,
+    fromDate: addDaysToDate(booking.date, 1),
+    preferredSeats: booking.riders,
+    movedBooking: booking,
+  });
   const slotSelection = useSlotSelection({ provider, offer, date: dateSelection.date, movedBooking: booking });
   const slot = slotSelection.selectedSlot;
   const price = getRescheduledPrice({ booking, offer });
@@ -47,11 +52,16 @@ export function RescheduleForm({ booking, provider, offer, offerField }) {
           subtitle={t('bookings.move.currentTime', { start: formatDateTime(booking.start) })}
         />
       }
-      footer={<ActionButton action={request} label={t('bookings.move.submit')} disabledReason={getDisabledReason()} />}
+      footer={
+        <>
+          {isBelowDeposit ? null : <CashChangeNote changeEgp={price.cashDueEgp - booking.cashDueEgp} />}
+          <ActionButton action={request} label={t('bookings.move.submit')} disabledReason={getDisabledReason()} />
+        </>
+      }
     >
       {offerField}
       <SlotCalendar provider={provider} dateSelection={dateSelection} slotSelection={slotSelection}>
-        {isBelowDeposit ? null : <ReschedulePrice booking={booking} price={price} />}
+        {isBelowDeposit ? null : <ReschedulePrice {...price} />}
         <Text variant="caption" color="textMuted">
           {t('bookings.move.explanation')}
         </Text>

@@ -1,30 +1,24 @@
-import { Banner, KeyValueRow, ListCard } from '../../../components';
+import { KeyValueRow, ListCard } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
+import { FooterNote } from '../../payment/FooterNote';
 
-function CashChange({ changeEgp }) {
+export function CashChangeNote({ changeEgp }) {
   const { t, formatMoney } = useLocalization();
   const amount = formatMoney(Math.abs(changeEgp));
   if (changeEgp > 0)
-    return <Banner tone="warning" icon="cash-outline" message={t('bookings.move.cashMore', { amount })} />;
-  return (
-    <Banner
-      tone="success"
-      message={changeEgp < 0 ? t('bookings.move.cashLess', { amount }) : t('bookings.move.cashSame')}
-    />
-  );
+    return <FooterNote icon="cash-outline" color="warning" text={t('bookings.move.cashMore', { amount })} />;
+
+  const text = changeEgp < 0 ? t('bookings.move.cashLess', { amount }) : t('bookings.move.cashSame');
+  return <FooterNote icon="checkmark-circle-outline" color="success" text={text} />;
 }
 
-/** `price` is the result of `getRescheduledPrice` for `booking`. */
-export function ReschedulePrice({ booking, price }) {
+export function ReschedulePrice({ totalEgp, depositEgp, cashDueEgp }) {
   const { t, formatMoney } = useLocalization();
   return (
-    <>
-      <CashChange changeEgp={price.cashDueEgp - booking.cashDueEgp} />
-      <ListCard>
-        <KeyValueRow label={t('components.price.total')} value={formatMoney(price.totalEgp)} />
-        <KeyValueRow label={t('bookings.move.depositCarried')} value={formatMoney(price.depositEgp)} />
-        <KeyValueRow isEmphasized label={t('bookings.move.cash')} value={formatMoney(price.cashDueEgp)} />
-      </ListCard>
-    </>
+    <ListCard>
+      <KeyValueRow label={t('components.price.total')} value={formatMoney(totalEgp)} />
+      <KeyValueRow label={t('bookings.move.depositCarried')} value={formatMoney(depositEgp)} />
+      <KeyValueRow isEmphasized label={t('bookings.move.cash')} value={formatMoney(cashDueEgp)} />
+    </ListCard>
   );
 }

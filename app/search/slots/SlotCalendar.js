@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { AsyncContent, Card, EmptyState, MonthCalendar } from '../../../components';
@@ -7,13 +8,14 @@ import { getMonth, getMonthRange, listDates } from '../../../functions/domain/co
 import { SlotPickerSkeleton } from './SlotPickerSkeleton';
 import { SlotTimes } from './SlotTimes';
 
-function OpenDatesCard({ provider, selection: { today, openDates, isUnlisted, date, selectDate } }) {
+function OpenDatesCard({ provider, selection: { today, openDates, selectableDates, isUnlisted, date, selectDate } }) {
   const [month, setMonth] = useState(getMonth(date));
   const { fromDate, toDate } = getMonthRange(month);
 
   function getMark(markedDate) {
     if (markedDate >= today && isAwayOnDate(provider, markedDate)) return { isAway: true, isDisabled: true };
-    return openDates.includes(markedDate) ? { dots: ['accent'] } : { isDisabled: !isUnlisted };
+    if (openDates.includes(markedDate)) return { dots: ['accent'] };
+    return { isDisabled: !isUnlisted && !selectableDates.includes(markedDate) };
   }
 
   return (
@@ -23,7 +25,7 @@ function OpenDatesCard({ provider, selection: { today, openDates, isUnlisted, da
         onMonthChange={setMonth}
         today={today}
         minDate={today}
-        maxDate={openDates.at(-1)}
+        maxDate={isUnlisted ? undefined : selectableDates.at(-1)}
         marks={Object.fromEntries(listDates(fromDate, toDate).map((markedDate) => [markedDate, getMark(markedDate)]))}
         selectedDate={date}
         onSelectDate={selectDate}
@@ -34,6 +36,7 @@ function OpenDatesCard({ provider, selection: { today, openDates, isUnlisted, da
 
 /** The open dates and the selected date's times. `children` follow them, unless there is no date to select. */
 export function SlotCalendar({ provider, dateSelection, slotSelection, children }) {
+  const navigation = useNavigation();
   const { t } = useLocalization();
   const { listingQuery, date } = dateSelection;
 
@@ -44,6 +47,7 @@ export function SlotCalendar({ provider, dateSelection, slotSelection, children 
         icon="calendar-outline"
         title={t('payment.slots.noDates.title')}
         message={t('payment.slots.noDates.message')}
+        action={{ label: t('common.goBack'), onPress: navigation.goBack }}
       />
     );
   }

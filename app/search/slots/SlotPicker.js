@@ -11,7 +11,7 @@ import { ActionButton } from '../../shared/ActionButton';
 import { AppScreen } from '../../shared/AppScreen';
 import { BackHeader } from '../../shared/BackHeader';
 import { AwayCard } from '../profile/AwayCard';
-import { PolicyDeadlines } from './PolicyDeadlines';
+import { LaterDeadlines, NextDeadline } from './PolicyDeadlines';
 import { SlotCalendar } from './SlotCalendar';
 import { useDateSelection } from './useDateSelection';
 import { useHoldRequest } from './useHoldRequest';
@@ -34,7 +34,7 @@ export function SlotPicker({ provider, offer, initialDate, initialRiders = 1 }) 
   const { role } = useAuth();
   const { t, formatMoney } = useLocalization();
   const [preferredSeats, setPreferredSeats] = useState(Math.min(initialRiders, offer.maxRiders));
-  const dateSelection = useDateSelection({ offer, fromDate: initialDate, minSeats: 1, preferredSeats });
+  const dateSelection = useDateSelection({ offer, fromDate: initialDate, preferredSeats });
   const slotSelection = useSlotSelection({ provider, offer, date: dateSelection.date, preferredSeats });
   const holdRequest = useHoldRequest();
 
@@ -44,6 +44,7 @@ export function SlotPicker({ provider, offer, initialDate, initialRiders = 1 }) 
   const maxRiders = slot && !isRunning ? Math.min(offer.maxRiders, slot.freeSeats) : offer.maxRiders;
   const riders = Math.min(preferredSeats, maxRiders);
   const price = getPriceSplit({ priceEgp: offer.priceEgp, riders });
+  const seatLimitText = t('payment.slots.seatsLeft', { count: maxRiders });
 
   function requestHold() {
     setPreferredSeats(riders);
@@ -51,12 +52,15 @@ export function SlotPicker({ provider, offer, initialDate, initialRiders = 1 }) 
   }
 
   const footer = (
-    <ActionButton
-      action={holdRequest}
-      label={t('payment.payDeposit', { amount: formatMoney(price.depositEgp) })}
-      disabledReason={slot || isRunning ? null : t('payment.slots.chooseTime')}
-      onPress={role ? requestHold : () => navigation.navigate('Welcome')}
-    />
+    <>
+      {slot ? <NextDeadline policy={offer.policy} start={slot.start} /> : null}
+      <ActionButton
+        action={holdRequest}
+        label={t('payment.payDeposit', { amount: formatMoney(price.depositEgp) })}
+        disabledReason={slot || isRunning ? null : t('payment.slots.chooseTime')}
+        onPress={role ? requestHold : () => navigation.navigate('Welcome')}
+      />
+    </>
   );
 
   return (
@@ -66,13 +70,14 @@ export function SlotPicker({ provider, offer, initialDate, initialRiders = 1 }) 
       <SlotCalendar provider={provider} dateSelection={dateSelection} slotSelection={slotSelection}>
         <Stepper
           label={t('payment.slots.riders')}
-          error={riders < preferredSeats ? t('payment.slots.seatsLeft', { count: riders }) : null}
+          error={riders < preferredSeats ? seatLimitText : null}
+          hint={riders === maxRiders && riders < offer.maxRiders ? seatLimitText : null}
           value={riders}
           max={maxRiders}
           onChange={setPreferredSeats}
         />
         <PricePanel priceEgp={offer.priceEgp} riders={riders} {...price} />
-        {slot ? <PolicyDeadlines policy={offer.policy} start={slot.start} /> : null}
+        {slot ? <LaterDeadlines policy={offer.policy} start={slot.start} /> : null}
       </SlotCalendar>
     </AppScreen>
   );
