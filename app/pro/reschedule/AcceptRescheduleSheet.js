@@ -1,0 +1,40 @@
+import { Banner, Divider, KeyValueRow, Stack } from '../../../components';
+import { useLocalization } from '../../../context/LocalizationContext';
+import { useServices } from '../../../context/ServicesContext';
+import { getCancellationRefund } from '../../../functions/domain/refunds';
+import { useAction } from '../../../hooks/useAction';
+import { ActionConfirmationSheet } from '../../shared/ActionConfirmationSheet';
+import { ChangedTerms } from './ChangedTerms';
+
+export function AcceptRescheduleSheet({ request, booking, now, onClose }) {
+  const { api, device } = useServices();
+  const { t, formatDateTime } = useLocalization();
+  const acceptance = useAction(async () => {
+    await api.callFunction('acceptReschedule', { rescheduleRequestId: request.id });
+    device.haptics.notifySuccess();
+    onClose();
+  });
+  const [oldPercent, newPercent] = [request.oldStart, request.newStart].map(
+    (start) => getCancellationRefund({ booking: { ...booking, start }, role: 'rider', now }).refundPercent,
+  );
+
+  return (
+    <ActionConfirmationSheet
+      action={acceptance}
+      title={t('dashboard.move.acceptTitle')}
+      message={t('dashboard.move.acceptMessage')}
+      confirmLabel={t('dashboard.move.acceptConfirm')}
+      onClose={onClose}
+    >
+      <Stack>
+        <KeyValueRow label={t('dashboard.move.from')} value={formatDateTime(request.oldStart)} />
+        <Divider />
+        <KeyValueRow label={t('dashboard.move.to')} value={formatDateTime(request.newStart)} isEmphasized />
+      </Stack>
+      <ChangedTerms request={request} booking={booking} />
+      {newPercent > oldPercent ? (
+        <Banner tone="warning" message={t('dashboard.move.restoredRefund', { oldPercent, newPercent })} />
+      ) : null}
+    </ActionConfirmationSheet>
+  );
+}
