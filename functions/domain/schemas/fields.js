@@ -4,13 +4,16 @@ import { array, boolean, number, string } from 'yup';
 import { isValidDate } from '../coastTime.js';
 import { parseTypedNumber } from '../normalization.js';
 
+// Text that is cut inside an emoji ends in one. It has no UTF-8 encoding, so Firestore fails the write.
+const LONE_SURROGATES = /[\ud800-\udfff]/gu;
+
 /** Normalises a string and rejects any other type, which Yup would otherwise stringify. */
 export function createNormalizedSchema(normalizeText) {
   return string().transform((_, input) => (typeof input === 'string' ? normalizeText(input) : input));
 }
 
 export function createTextSchema(maxLength) {
-  return createNormalizedSchema((text) => text.trim()).max(maxLength);
+  return createNormalizedSchema((text) => text.replace(LONE_SURROGATES, '\ufffd').trim()).max(maxLength);
 }
 
 /** Turns a missing value into ''. The callable protocol encodes an undefined field as null. */
