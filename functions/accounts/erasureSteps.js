@@ -30,10 +30,14 @@ function anonymizeNotice({ providerId, translationParams }, user) {
   return { translationParams: clearKeys(translationParams, personalParams) };
 }
 
+function clearReportTexts() {
+  return { details: '', resolutionReason: '' };
+}
+
 function anonymizeReportTarget({ content, targetId }, user) {
   return {
+    ...clearReportTexts(),
     content: clearKeys(content, PERSONAL_CONTENT_KEYS),
-    details: '',
     targetId: targetId === user.id ? null : targetId,
   };
 }
@@ -81,7 +85,7 @@ export const ERASURE_STEPS = [
   deleteWhere('chatThreads', 'userId'),
   anonymizeWhere('chatThreads', 'counterpartId', anonymizeThread),
 
-  anonymizeWhere('reports', 'reporterId', () => ({ details: '' })),
+  anonymizeWhere('reports', 'reporterId', clearReportTexts),
   anonymizeWhere('reports', 'reportedUserId', anonymizeReportTarget),
   anonymizeWhere('reports', 'providerId', anonymizeReportTarget),
   anonymizeWhere('auditLog', 'providerId', () => ({ reason: null })),

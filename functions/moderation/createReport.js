@@ -46,6 +46,7 @@ export function createReport(dependencies, input, caller) {
       details,
       status: 'open',
       resolution: null,
+      resolutionReason: '',
       createdAt: clock.getNow(),
     });
     return { reportId: reportReference.id };

@@ -20,14 +20,15 @@ function closeReport(dependencies, transaction, { report, resolution, reason, ve
   const { id, reporterId, providerId, targetType, targetId } = report;
   const outcome = resolution === 'dismiss' ? 'report_dismissed' : 'report_upheld';
 
-  transaction.update(db.doc(`reports/${id}`), { status: 'resolved', resolution });
+  // The reason may name either party, so it stays on the report, where account deletion finds it.
+  transaction.update(db.doc(`reports/${id}`), { status: 'resolved', resolution, resolutionReason: reason });
   transaction.create(db.collection('auditLog').doc(), {
     providerId,
     verifierId,
     action: outcome,
     reportId: id,
     documentKind: null,
-    reason: reason || null,
+    reason: null,
     createdAt: clock.getNow(),
   });
   if (reporterId) {

@@ -35,6 +35,7 @@ describe('a profile', () => {
       content: { authorName: 'Salma H.', text: 'Nine seasons on the lagoon.', photoUrl: null, coverUrl: null },
       status: 'open',
       resolution: null,
+      resolutionReason: '',
       createdAt: NOW,
     });
   });
