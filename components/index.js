@@ -30,6 +30,7 @@ export { ListRow } from './ListRow';
 export { ListSkeleton } from './ListSkeleton';
 export { Logo } from './Logo';
 export { MonthCalendar } from './MonthCalendar';
+export { MonthSwitcher } from './MonthSwitcher';
 export { OptionSheet } from './OptionSheet';
 export { PricePanel } from './PricePanel';
 export { ProgressBar } from './ProgressBar';
