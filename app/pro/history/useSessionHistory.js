@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+
+import { useAuth } from '../../../context/AuthContext';
+import { getCoastDate, getMonthRange } from '../../../functions/domain/coastTime';
+import { combineQueries } from '../../../hooks/combineQueries';
+import { useQuery } from '../../../hooks/useQuery';
+import { groupSessionsByDate } from '../dashboard/groupSessionsByDate';
+
+/** The list state of the days of `month` with sessions that have started, latest first, and the month's `summary`. */
+export function useSessionHistory(month, now) {
+  const { uid: providerId } = useAuth();
+  const today = getCoastDate(now);
+  const { fromDate, toDate } = getMonthRange(month);
+  const summary = useQuery('getMonthlySummary', { providerId, month });
+  const sessions = useQuery('listPastSessions', { providerId, fromDate, toDate: toDate < today ? toDate : today });
+  const { data: bookings, hasMore, loadMore } = sessions;
+  const days = groupSessionsByDate(bookings?.filter(({ start }) => start <= now) ?? []);
+
+  // Today's later sessions can fill a whole page, and an empty list cannot be scrolled to request the next one.
+  useEffect(() => {
+    if (hasMore && bookings.at(-1).start > now) loadMore();
+  }, [bookings, hasMore, loadMore, now]);
+
+  return { ...sessions, ...combineQueries({ summary, sessions }), data: days, summary: summary.data };
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { Divider, KeyValueRow, Stack } from '../../../components';
+import { useLocalization } from '../../../context/LocalizationContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useAction } from '../../../hooks/useAction';
+import { ActionConfirmationSheet } from '../../shared/ActionConfirmationSheet';
+
+export function WeatherCallSheet({ date, liveImpact, onDeclared, onClose }) {
+  const { api, device } = useServices();
+  const { t, formatLongDate, formatMoney, formatNumber } = useLocalization();
+  // `liveImpact` shrinks as the server closes each slot, so the sheet keeps the figures that were confirmed.
+  const [confirmedImpact, setConfirmedImpact] = useState(null);
+  const impact = confirmedImpact ?? liveImpact;
+  const { slotIds, riderCount, refundEgp } = impact;
+  const amount = formatMoney(refundEgp);
+
+  const declaration = useAction(async () => {
+    setConfirmedImpact(impact);
+    await api.callFunction('declareBadWeather', { slotIds });
+    device.haptics.notifySuccess();
+    onDeclared(impact);
+  });
+
+  return (
+    <ActionConfirmationSheet
+      action={declaration}
+      isDestructive
+      title={t('dashboard.weather.confirmTitle', { count: slotIds.length })}
+      message={t('dashboard.weather.confirmMessage', { date: formatLongDate(date) })}
+      confirmLabel={refundEgp > 0 ? t('dashboard.weather.confirm', { amount }) : t('dashboard.weather.callOff')}
+      cancelLabel={t('dashboard.weather.keep')}
+      onClose={onClose}
+    >
+      <Stack>
+        <KeyValueRow label={t('dashboard.weather.affectedRiders')} value={formatNumber(riderCount)} />
+        <Divider />
+        <KeyValueRow label={t('dashboard.weather.refundTotal')} value={amount} isEmphasized />
+      </Stack>
+    </ActionConfirmationSheet>
+  );
+}

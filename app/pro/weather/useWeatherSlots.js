@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+
+import { useAuth } from '../../../context/AuthContext';
+import { combineQueries } from '../../../hooks/combineQueries';
+import { useQuery } from '../../../hooks/useQuery';
+import { listWeatherSlots } from './weatherImpact';
+
+/** The list state of `listWeatherSlots` for the provider's `date`. */
+export function useWeatherSlots(date, now) {
+  const { uid: providerId } = useAuth();
+  const state = combineQueries({
+    slots: useQuery('listSlots', { providerId, fromDate: date, toDate: date }),
+    offers: useQuery('listOffers', { providerId }),
+    bookings: useQuery('listSeatOccupyingBookings', { providerId, date }),
+  });
+  const isReady = state.status === 'ready';
+  const { slots, offers, bookings } = state.data;
+  const data = useMemo(
+    () => (isReady ? listWeatherSlots({ slots, offers, bookings, now }) : []),
+    [bookings, isReady, now, offers, slots],
+  );
+  return { ...state, data };
+}
