@@ -26,7 +26,7 @@ export function DocumentRow({ provider, document }) {
         <Stack flex={1} gap="xs" align="start">
           <Badge tone={STATUS_TONES[document.status]} label={t(`verification.documentStatuses.${document.status}`)} />
           <Text variant="caption" color="textMuted">
-            {formatDetails([fileType, formatDateWithYear(document.uploadedAt)])}
+            {formatDetails([formatDateWithYear(document.uploadedAt), fileType])}
           </Text>
         </Stack>
         <IconButton

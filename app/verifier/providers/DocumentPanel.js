@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Banner, KeyValueRow, ListCard } from '../../../components';
 import { RADII } from '../../../constants/theme';
@@ -7,9 +7,13 @@ import { useLocalization } from '../../../context/LocalizationContext';
 import { DocumentPreview } from '../../shared/documents/DocumentPreview';
 import { FullScreenDocument } from '../../shared/documents/FullScreenDocument';
 
+// The preview scrolls its own pages, so a small phone needs room around it to scroll the screen.
+const PREVIEW_HEIGHT_RATIO = 0.36;
+
 /** A document, and the decision on it once there is one. */
 export function DocumentPanel({ document, onLoad }) {
   const { t, formatDateWithYear, isolateLtr } = useLocalization();
+  const { height: windowHeight } = useWindowDimensions();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const { status, rejectionReason, certificate, certificateNumber } = document;
 
@@ -19,7 +23,7 @@ export function DocumentPanel({ document, onLoad }) {
         document={document}
         onLoad={onLoad}
         onExpand={() => setIsFullScreen(true)}
-        style={styles.preview}
+        style={[styles.preview, { minHeight: windowHeight * PREVIEW_HEIGHT_RATIO }]}
       />
       {status === 'approved' ? <Banner tone="success" message={t('verifier.documentApproved')} /> : null}
       {status === 'rejected' ? (
@@ -38,5 +42,5 @@ export function DocumentPanel({ document, onLoad }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { minHeight: 300, borderRadius: RADII.card },
+  preview: { borderRadius: RADII.card },
 });

@@ -20,6 +20,7 @@ export function ProviderFacts({ provider }) {
         action={provider.verificationStatus === 'verified' ? profileLink : undefined}
       />
       <ListCard>
+        <KeyValueRow label={t('verifier.profile.name')} value={provider.displayName} />
         <KeyValueRow label={t('verifier.profile.spots')} value={spotNames || t('verifier.profile.notSet')} />
         <KeyValueRow label={t('verifier.profile.languages')} value={languageNames || t('verifier.profile.notSet')} />
         <KeyValueRow label={t('verifier.profile.joined')} value={formatDateWithYear(provider.createdAt)} />
