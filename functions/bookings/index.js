@@ -22,11 +22,13 @@ import { releaseHold } from './releaseHold.js';
 import { requestReschedule } from './requestReschedule.js';
 import { scanCheckIn } from './scanCheckIn.js';
 import { sendReminders } from './sendReminders.js';
+import { serializeCalls } from './serializeCalls.js';
 import { withdrawReschedule } from './withdrawReschedule.js';
 
 export function defineBookingFunctions({ defineCallable, defineJob }) {
+  const createHoldSerially = serializeCalls(createHold, ({ slotId }) => slotId);
   return {
-    createHold: defineCallable(['rider'], createHoldSchema, createHold),
+    createHold: defineCallable(['rider'], createHoldSchema, createHoldSerially),
     releaseHold: defineCallable(['rider'], bookingIdSchema, releaseHold),
     cancelBooking: defineCallable(['rider', 'pro'], cancelBookingSchema, cancelBooking),
     declareBadWeather: defineCallable(['pro'], declareBadWeatherSchema, declareBadWeather, { timeoutSeconds: 300 }),

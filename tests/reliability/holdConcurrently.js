@@ -1,12 +1,22 @@
+import { createFunctions } from '../../functions/createFunctions.js';
 import { requestHold } from '../support/bookingFactories.js';
 import { createRider } from '../support/factories.js';
 import { countOutcomes, runConcurrently } from './runConcurrently.js';
 
-/** One new rider for each `{ offer, slot }` of `targets` calls `createHold` at once. Returns the count of each outcome. */
+/** One instance serializes the holds on a slot, so transactions overlap only across instances. */
+const INSTANCE_COUNT = 4;
+
+/**
+ * Creates a rider for each `{ offer, slot, riderOverrides }` of `targets`, and has all of them call `createHold` at
+ * once. Returns the count of each outcome.
+ */
 export async function holdConcurrently(backend, targets) {
-  const scenarios = await Promise.all(
-    targets.map(async (target) => ({ ...target, rider: await createRider(backend) })),
+  const instances = Array.from({ length: INSTANCE_COUNT }, () => ({ ...backend, functions: createFunctions(backend) }));
+  const operations = await Promise.all(
+    targets.map(async ({ offer, slot, riderOverrides }, index) => {
+      const rider = await createRider(instances[index % INSTANCE_COUNT], riderOverrides);
+      return () => requestHold({ rider, offer, slot }, { requestId: 'request-1' });
+    }),
   );
-  const operations = scenarios.map((scenario) => () => requestHold(scenario, { requestId: 'request-1' }));
   return countOutcomes(await runConcurrently(operations));
 }

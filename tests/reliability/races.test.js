@@ -50,11 +50,10 @@ describe('hold against hold', () => {
   });
 
   test('two deliveries of one request take one seat', async () => {
-    const scenario = { ...(await createOpenSlot(backend)), rider: await createRider(backend) };
-    const sendRequest = () => requestHold(scenario, { requestId: 'request-1' });
+    const target = { ...(await createOpenSlot(backend)), riderOverrides: { id: 'rider-1' } };
 
-    expect(await runConcurrently([sendRequest, sendRequest])).toEqual(['ok', 'ok']);
-    expect(await readBookedSeats(backend, scenario.slot)).toBe(1);
+    expect(await holdConcurrently(backend, [target, target])).toEqual({ ok: 2 });
+    expect(await readBookedSeats(backend, target.slot)).toBe(1);
   });
 });
 

@@ -154,3 +154,11 @@ describe('a rider with 3 holds', () => {
     await expect(requestHold(scenario)).resolves.toHaveProperty('bookingId');
   });
 });
+
+test('exhausted transaction retries are answered with retry_later', async () => {
+  const scenario = await createScenario();
+  const contentionError = Object.assign(new Error('10 ABORTED: Too much contention on these documents.'), { code: 10 });
+  jest.spyOn(backend.db, 'runTransaction').mockRejectedValue(contentionError);
+
+  await expectRefusal(requestHold(scenario), 'retry_later');
+});
