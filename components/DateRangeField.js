@@ -24,17 +24,19 @@ export function DateRangeField({
   maxDate,
   marks,
   placeholder,
+  isInitiallyExpanded,
   ...fieldProps
 }) {
   const { colors } = useTheme();
   const { t, formatDateRange } = useLocalization();
-  const [visibleMonth, setVisibleMonth] = useState(null);
+  const initialMonth = getMonth(value?.fromDate || minDate);
+  const [visibleMonth, setVisibleMonth] = useState(isInitiallyExpanded ? initialMonth : null);
   const [anchorDate, setAnchorDate] = useState(null);
   const isExpanded = visibleMonth !== null;
   const isChoosingEnd = anchorDate !== null && anchorDate === value?.fromDate;
 
   function expandCalendar() {
-    setVisibleMonth(getMonth(value?.fromDate || minDate));
+    setVisibleMonth(initialMonth);
   }
 
   function collapseCalendar() {

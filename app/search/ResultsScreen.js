@@ -27,7 +27,7 @@ function AwayHeading() {
 
 export function ResultsScreen() {
   const { t, formatDateRange, formatDetails } = useLocalization();
-  const { spotCode, filters, listingsQuery } = useSearch();
+  const { spotCode, filters, sortOrder, listingsQuery } = useSearch();
   const { results, awayResults } = useSearchResults(filters);
   const hasOnlyAwayResults = results.length === 0 && awayResults.length > 0;
   const subtitle = formatDetails([
@@ -46,6 +46,8 @@ export function ResultsScreen() {
     <AppScreen header={header} isScrollable={false}>
       {results.length > 0 ? <ResultsToolbar resultCount={results.length} /> : null}
       <AsyncList
+        // New criteria remount the list, which resets its scroll offset.
+        key={JSON.stringify([spotCode, filters, sortOrder])}
         state={listingsQuery}
         items={[...results, ...awayResults]}
         keyExtractor={({ listing }) => listing.providerId}

@@ -41,7 +41,8 @@ export function FilterSheet({ sectionName, onApplied, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <FieldMessage error={form.hasSubmittedErrors ? t('search.filters.invalidPrice') : null} />
+          {/* In the full sheet, the price fields and their errors may be scrolled out of view. */}
+          <FieldMessage error={form.hasSubmittedErrors && !sectionName ? t('search.filters.invalidPrice') : null} />
           <Button
             label={isCountKnown ? t('search.filters.showCount', { count: results.length }) : t('search.filters.show')}
             onPress={form.submitForm}
@@ -50,7 +51,7 @@ export function FilterSheet({ sectionName, onApplied, onClose }) {
       }
     >
       {sections.map(([name, Section]) => (
-        <Section key={name} form={form} />
+        <Section key={name} form={form} isOnlySection={name === sectionName} />
       ))}
     </Sheet>
   );

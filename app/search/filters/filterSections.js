@@ -7,12 +7,13 @@ import { addDaysToDate, getCoastDate } from '../../../functions/domain/coastTime
 import { MAX_DAYS_AHEAD, RIDER_COUNT_RANGE } from '../../../functions/domain/limits';
 import { useNow } from '../../../hooks/useNow';
 
-function DatesSection({ form }) {
+function DatesSection({ form, isOnlySection }) {
   const { t } = useLocalization();
   const today = getCoastDate(useNow());
   const { fromDate, toDate } = form.values;
   return (
     <DateRangeField
+      isInitiallyExpanded={isOnlySection}
       placeholder={t('search.filters.anyDates')}
       today={today}
       maxDate={addDaysToDate(today, MAX_DAYS_AHEAD)}

@@ -6,7 +6,7 @@ import { useAuth } from '../../../context/AuthContext';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useServices } from '../../../context/ServicesContext';
 import { ReportSheet } from '../../reports/ReportSheet';
-import { BlockSheet } from './BlockSheet';
+import { BlockUserSheet } from '../../shared/BlockUserSheet';
 
 export function ProfileMenu({ provider }) {
   const navigation = useNavigation();
@@ -19,8 +19,8 @@ export function ProfileMenu({ provider }) {
   const shareOption = { value: 'share', icon: 'share-outline', label: t('profile.menu.share') };
   const reportOption = { value: 'report', icon: 'flag-outline', label: t('profile.menu.report') };
   const blockOption = user?.blockedUserIds.includes(provider.id)
-    ? { value: 'unblock', icon: 'lock-open-outline', label: t('profile.menu.unblock') }
-    : { value: 'block', icon: 'ban-outline', label: t('profile.menu.block'), isDanger: true };
+    ? { value: 'unblock', icon: 'lock-open-outline', label: t('common.blocking.actions.unblock') }
+    : { value: 'block', icon: 'ban-outline', label: t('common.blocking.actions.block'), isDanger: true };
 
   function shareProfile() {
     const message = t('profile.menu.shareMessage', { name: provider.displayName });
@@ -52,7 +52,12 @@ export function ProfileMenu({ provider }) {
         <ReportSheet targetType="provider" targetId={provider.id} onClose={closeSheet} />
       ) : null}
       {openSheetName === 'block' || openSheetName === 'unblock' ? (
-        <BlockSheet provider={provider} operation={openSheetName} onClose={closeSheet} />
+        <BlockUserSheet
+          userId={provider.id}
+          name={provider.displayName}
+          operation={openSheetName}
+          onClose={closeSheet}
+        />
       ) : null}
     </>
   );
