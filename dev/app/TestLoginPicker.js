@@ -8,7 +8,7 @@ export function TestLoginPicker() {
   const signIn = useAction((email) => api.signIn({ email, password: TEST_PASSWORD }));
 
   return (
-    <Card>
+    <Card gap="sm">
       <Text variant="subheading">Test logins</Text>
       <Row gap="xs" isWrapping>
         {TEST_LOGINS.map(({ email, label }) => (

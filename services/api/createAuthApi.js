@@ -6,6 +6,7 @@ import {
   signInWithCredential,
   signInWithEmailAndPassword,
   signOut,
+  updatePassword,
 } from 'firebase/auth';
 
 export function createAuthApi({ auth, socialSignIn, callFunction, connection: { awaitRequest } }) {
@@ -42,8 +43,11 @@ export function createAuthApi({ auth, socialSignIn, callFunction, connection: { 
     registerUser,
 
     async signUp({ email, password, ...registration }) {
+      // After a failed registration the Auth user exists, and `password` may have been edited since.
       const isRetry = auth.currentUser?.email === email;
-      if (!isRetry) await awaitRequest(createUserWithEmailAndPassword(auth, email, password));
+      await awaitRequest(
+        isRetry ? updatePassword(auth.currentUser, password) : createUserWithEmailAndPassword(auth, email, password),
+      );
       await registerUser(registration);
     },
 

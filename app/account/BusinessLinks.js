@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { CountBadge, ListCard, ListRow } from '../../components';
+import { useAuth } from '../../context/AuthContext';
+import { useLocalization } from '../../context/LocalizationContext';
+import { useQuery } from '../../hooks/useQuery';
+import { useUnreadNoticeCount } from '../notices/useUnreadNoticeCount';
+
+export function BusinessLinks() {
+  const { navigate } = useNavigation();
+  const { uid } = useAuth();
+  const { t } = useLocalization();
+  const { data: provider } = useQuery('getProvider', { providerId: uid });
+  const unreadCount = useUnreadNoticeCount();
+  const noticesTitle = t('common.tabs.notices');
+
+  return (
+    <ListCard>
+      <ListRow icon="id-card-outline" title={t('account.publicProfile')} onPress={() => navigate('ProfileEditor')} />
+      <ListRow
+        icon="shield-checkmark-outline"
+        title={t('account.verification')}
+        value={provider && t(`catalog.verificationStatuses.${provider.verificationStatus}`)}
+        onPress={() => navigate('Verification')}
+      />
+      <ListRow icon="time-outline" title={t('account.sessionHistory')} onPress={() => navigate('SessionHistory')} />
+      <ListRow icon="star-outline" title={t('account.reviews')} onPress={() => navigate('ProviderReviews')} />
+      <ListRow
+        icon="notifications-outline"
+        title={noticesTitle}
+        aria-label={unreadCount ? t('common.tabWithUnread', { tab: noticesTitle, unreadCount }) : noticesTitle}
+        trailing={<CountBadge count={unreadCount} />}
+        onPress={() => navigate('Notices')}
+      />
+    </ListCard>
+  );
+}

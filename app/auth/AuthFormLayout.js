@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import { Logo, Stack, Text } from '../../components';
+import { SPACING } from '../../constants/theme';
+import { ActionButton } from '../shared/ActionButton';
+import { AppScreen } from '../shared/AppScreen';
+import { BackHeader } from '../shared/BackHeader';
+
+export function AuthFormLayout({
+  header = <BackHeader trailing={<Logo size={36} />} />,
+  title,
+  subtitle,
+  form,
+  submitLabel,
+  children,
+}) {
+  return (
+    <AppScreen
+      header={header}
+      footer={<ActionButton action={form.submission} label={submitLabel} onPress={form.submitForm} />}
+      contentStyle={styles.content}
+    >
+      <Stack gap="xs" style={styles.titles}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
+      </Stack>
+      {children}
+    </AppScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+  titles: { marginBottom: SPACING.xs },
+});
