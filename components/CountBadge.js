@@ -4,7 +4,7 @@ import { RADII } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { Text } from './Text';
 
-const MAX_COUNT = 99;
+const MAX_COUNT = 9;
 
 export function CountBadge({ count, style }) {
   const { colors } = useTheme();

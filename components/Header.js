@@ -6,11 +6,16 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-/** `isLarge` is for the root screen of a tab. `titleAccessory`, such as a Tick, follows the title. */
-export function Header({ title, subtitle, titleAccessory, onBack, trailing, isLarge, isOnImage }) {
+/**
+ * `isLarge` is for the root screen of a tab. `titleAccessory`, such as a Tick, follows the title. `titleAction` holds
+ * Touchable props that make the title and subtitle a button.
+ */
+export function Header({ title, subtitle, titleAccessory, titleAction, onBack, trailing, isLarge, isOnImage }) {
   const { t } = useLocalization();
   const color = isOnImage ? 'onImage' : 'text';
+  const TitleContainer = titleAction ? Touchable : Stack;
   return (
     <Row gap="sm" style={styles.header}>
       {onBack ? (
@@ -23,7 +28,7 @@ export function Header({ title, subtitle, titleAccessory, onBack, trailing, isLa
           style={styles.backButton}
         />
       ) : null}
-      <Stack flex={1}>
+      <TitleContainer style={styles.titleContainer} {...titleAction}>
         <Row gap="xs">
           {title ? (
             <Text
@@ -43,7 +48,7 @@ export function Header({ title, subtitle, titleAccessory, onBack, trailing, isLa
             {subtitle}
           </Text>
         ) : null}
-      </Stack>
+      </TitleContainer>
       {trailing ? (
         <Row gap="xs" style={styles.trailing}>
           {trailing}
@@ -56,6 +61,7 @@ export function Header({ title, subtitle, titleAccessory, onBack, trailing, isLa
 const styles = StyleSheet.create({
   header: { minHeight: 60, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   backButton: { marginStart: -SPACING.md, marginEnd: -SPACING.xs },
+  titleContainer: { flex: 1, justifyContent: 'center' },
   title: { fontSize: 18, lineHeight: 24 },
   trailing: { maxWidth: '48%' },
 });
