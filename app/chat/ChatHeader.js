@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Divider, IconButton, OptionSheet, Tick } from '../../components';
+import { useLocalization } from '../../context/LocalizationContext';
+import { BackHeader } from '../shared/BackHeader';
+
+function listMenuOptions(t, { counterpart, hasReceivedMessage }) {
+  const blockOption = counterpart.isBlocked
+    ? { value: 'unblock', icon: 'lock-open-outline' }
+    : { value: 'block', icon: 'ban-outline', isDanger: true };
+  const options = [
+    { value: 'booking', icon: 'ticket-outline' },
+    hasReceivedMessage && {
+      value: 'reportMessage',
+      icon: 'chatbubble-outline',
+      subtitle: t('chat.menu.reportMessageHint'),
+    },
+    counterpart.provider && { value: 'reportProfile', icon: 'flag-outline' },
+    counterpart.id && blockOption,
+  ];
+  return options.filter(Boolean).map((option) => ({ ...option, label: t(`chat.menu.${option.value}`) }));
+}
+
+/** `onOpenSheet` receives the `sheet` prop of ChatSheet. */
+export function ChatHeader({ booking, counterpart, lastReceivedMessageId, onOpenSheet }) {
+  const navigation = useNavigation();
+  const { t, formatDateTime, formatDetails } = useLocalization();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openBooking = () => navigation.navigate('BookingDetail', { bookingId: booking.id }, { pop: true });
+
+  function handleSelect(optionValue) {
+    if (optionValue === 'booking') openBooking();
+    else onOpenSheet({ name: optionValue, messageId: lastReceivedMessageId });
+  }
+
+  return (
+    <>
+      <BackHeader
+        title={counterpart.name}
+        titleAccessory={counterpart.provider?.ticked ? <Tick /> : null}
+        subtitle={formatDetails([booking.offerTitle, formatDateTime(booking.start)])}
+        titleAction={{ accessibilityHint: t('chat.menu.booking'), onPress: openBooking }}
+        trailing={
+          <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={() => setIsMenuOpen(true)} />
+        }
+      />
+      <Divider />
+      <OptionSheet
+        isVisible={isMenuOpen}
+        title={counterpart.name}
+        options={listMenuOptions(t, { counterpart, hasReceivedMessage: Boolean(lastReceivedMessageId) })}
+        onSelect={handleSelect}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}

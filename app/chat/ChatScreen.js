@@ -1,0 +1,3 @@
+export function ChatScreen({ children = null }) {
+  return children;
+} // PLACEHOLDER
