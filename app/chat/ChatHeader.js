@@ -7,19 +7,19 @@ import { BackHeader } from '../shared/BackHeader';
 
 function listMenuOptions(t, { counterpart, hasReceivedMessage }) {
   const blockOption = counterpart.isBlocked
-    ? { value: 'unblock', icon: 'lock-open-outline' }
-    : { value: 'block', icon: 'ban-outline', isDanger: true };
-  const options = [
-    { value: 'booking', icon: 'ticket-outline' },
+    ? { value: 'unblock', icon: 'lock-open-outline', label: t('common.blocking.actions.unblock') }
+    : { value: 'block', icon: 'ban-outline', label: t('common.blocking.actions.block'), isDanger: true };
+  return [
+    { value: 'booking', icon: 'ticket-outline', label: t('chat.menu.booking') },
     hasReceivedMessage && {
       value: 'reportMessage',
       icon: 'chatbubble-outline',
+      label: t('chat.menu.reportMessage'),
       subtitle: t('chat.menu.reportMessageHint'),
     },
-    counterpart.provider && { value: 'reportProfile', icon: 'flag-outline' },
+    counterpart.provider && { value: 'reportProfile', icon: 'flag-outline', label: t('chat.menu.reportProfile') },
     counterpart.id && blockOption,
-  ];
-  return options.filter(Boolean).map((option) => ({ ...option, label: t(`chat.menu.${option.value}`) }));
+  ].filter(Boolean);
 }
 
 /** `onOpenSheet` receives the `sheet` prop of ChatSheet. */

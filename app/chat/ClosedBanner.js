@@ -12,7 +12,9 @@ export function ClosedBanner({ reason, counterpartName, onUnblock }) {
         title={t('chat.closed.title')}
         message={t(`chat.closed.${reason}`, { name: counterpartName })}
       />
-      {reason === 'blocked' ? <Button variant="soft" label={t('chat.menu.unblock')} onPress={onUnblock} /> : null}
+      {reason === 'blocked' ? (
+        <Button variant="soft" label={t('common.blocking.actions.unblock')} onPress={onUnblock} />
+      ) : null}
     </>
   );
 }

@@ -6,9 +6,10 @@ import { useServices } from '../../context/ServicesContext';
 import { createReportSchema } from '../../functions/domain/schemas/reports';
 import { useForm } from '../../hooks/useForm';
 import { ActionButton } from '../shared/ActionButton';
+import { DiscardChangesSheet } from '../shared/DiscardChangesSheet';
 import { ReportFields } from './ReportFields';
 
-/** Every step renders the same Sheet, because iOS cannot present a modal while another one is being dismissed. */
+/** The confirmation reuses the form's Sheet, because iOS cannot present a modal while another is being dismissed. */
 export function ReportSheet({ targetType, targetId, onClose }) {
   const { api } = useServices();
   const { t } = useLocalization();
@@ -21,7 +22,6 @@ export function ReportSheet({ targetType, targetId, onClose }) {
       setStep('sent');
     },
   });
-  const showForm = () => setStep('form');
 
   function requestClose() {
     if (form.submission.isRunning) return;
@@ -42,14 +42,6 @@ export function ReportSheet({ targetType, targetId, onClose }) {
       </Sheet>
     );
   }
-  if (step === 'discard') {
-    return (
-      <Sheet title={t('common.discard.title')} subtitle={t('common.discard.message')} onClose={showForm}>
-        <Button variant="danger" label={t('common.discard.confirm')} onPress={onClose} />
-        <Button variant="secondary" label={t('common.discard.keep')} onPress={showForm} />
-      </Sheet>
-    );
-  }
   return (
     <Sheet
       title={t(`reports.titles.${targetType}`)}
@@ -63,6 +55,7 @@ export function ReportSheet({ targetType, targetId, onClose }) {
       }
     >
       <ReportFields form={form} />
+      <DiscardChangesSheet isVisible={step === 'discard'} onConfirm={onClose} onClose={() => setStep('form')} />
     </Sheet>
   );
 }
