@@ -1,4 +1,5 @@
 import { Badge } from '../../components';
+import { useAuth } from '../../context/AuthContext';
 import { useLocalization } from '../../context/LocalizationContext';
 import { getDisplayStatus } from '../../functions/domain/displayStatus';
 
@@ -14,8 +15,13 @@ const STATUS_TONES = {
   expired: 'neutral',
 };
 
+/** A rider's goal is the confirmation; a provider's is the check-in. */
+const PROVIDER_STATUS_TONES = { ...STATUS_TONES, confirmed: 'info', checked_in: 'success' };
+
 export function BookingStatusBadge({ booking, now }) {
+  const { role } = useAuth();
   const { t } = useLocalization();
   const status = getDisplayStatus(booking, now);
-  return <Badge tone={STATUS_TONES[status]} label={t(`catalog.bookingStatuses.${status}`)} />;
+  const tones = role === 'pro' ? PROVIDER_STATUS_TONES : STATUS_TONES;
+  return <Badge tone={tones[status]} label={t(`catalog.bookingStatuses.${status}`)} />;
 }

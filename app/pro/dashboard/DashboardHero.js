@@ -10,6 +10,9 @@ import { getFirstName } from '../../../functions/domain/normalization';
 import { SPOT_CODES } from '../../../functions/domain/spots';
 import { useUnreadNoticeCount } from '../../notices/useUnreadNoticeCount';
 
+/** Tall enough to keep the scene's kite below the notices button. */
+const HERO_HEIGHT = 240;
+
 const STATUS_BADGES = {
   none: { tone: 'neutral', icon: 'shield-outline' },
   pending: { tone: 'warning', icon: 'hourglass-outline' },
@@ -32,6 +35,7 @@ export function DashboardHero({ provider, now, overlap }) {
       overline={formatLongDate(now)}
       title={user ? t('dashboard.greeting', { name: getFirstName(user.name) }) : t('dashboard.anonymousGreeting')}
       overlap={overlap}
+      minHeight={HERO_HEIGHT}
     >
       {status ? (
         <Touchable onPress={() => navigation.navigate('Verification')} style={styles.status}>

@@ -6,6 +6,19 @@ import { useAction } from '../../../hooks/useAction';
 import { ActionConfirmationSheet } from '../../shared/ActionConfirmationSheet';
 import { ChangedTerms } from './ChangedTerms';
 
+/** The standard texts of these reasons address a rider who is choosing a time. */
+const UNAVAILABLE_SLOT_REASONS = [
+  'instructor_busy',
+  'not_found',
+  'offer_inactive',
+  'provider_away',
+  'provider_not_verified',
+  'slot_closed',
+  'slot_full',
+  'slot_started',
+  'too_many_riders',
+];
+
 export function AcceptRescheduleSheet({ request, booking, now, onClose }) {
   const { api, device } = useServices();
   const { t, formatDateTime } = useLocalization();
@@ -17,6 +30,7 @@ export function AcceptRescheduleSheet({ request, booking, now, onClose }) {
   const [oldPercent, newPercent] = [request.oldStart, request.newStart].map(
     (start) => getCancellationRefund({ booking: { ...booking, start }, role: 'rider', now }).refundPercent,
   );
+  const isSlotUnavailable = UNAVAILABLE_SLOT_REASONS.includes(acceptance.error?.reason);
 
   return (
     <ActionConfirmationSheet
@@ -24,6 +38,7 @@ export function AcceptRescheduleSheet({ request, booking, now, onClose }) {
       title={t('dashboard.move.acceptTitle')}
       message={t('dashboard.move.acceptMessage')}
       confirmLabel={t('dashboard.move.acceptConfirm')}
+      error={isSlotUnavailable ? t('dashboard.move.slotUnavailable') : acceptance.errorMessage}
       onClose={onClose}
     >
       <Stack>

@@ -18,7 +18,7 @@ function getRoundedMinutesLeft({ expiresAt }, now) {
 }
 
 export function RescheduleRequestCard({ request, onPress }) {
-  const { t, formatDateTime, formatDetails, formatDuration, formatError } = useLocalization();
+  const { t, formatDateTime, formatDuration, formatError } = useLocalization();
   const now = useNow();
   const { data: booking, status, error, refresh } = useBooking(request.bookingId);
   const [openSheet, setOpenSheet] = useState(null);
@@ -26,13 +26,15 @@ export function RescheduleRequestCard({ request, onPress }) {
   const minutesLeft = getRoundedMinutesLeft(request, now);
   if (minutesLeft <= 0) return null;
 
-  const subtitle = formatDetails([
-    t('dashboard.move.times', {
-      oldStart: formatDateTime(request.oldStart),
-      newStart: formatDateTime(request.newStart),
-    }),
-    t('dashboard.move.timeLeft', { duration: formatDuration(minutesLeft) }),
-  ]);
+  const times = { oldStart: formatDateTime(request.oldStart), newStart: formatDateTime(request.newStart) };
+  const subtitle = (
+    <>
+      {`${t('dashboard.move.times', times)}\n`}
+      <Text weight="medium" color="warning">
+        {t('dashboard.move.timeLeft', { duration: formatDuration(minutesLeft) })}
+      </Text>
+    </>
+  );
 
   return (
     <>
