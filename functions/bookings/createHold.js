@@ -3,9 +3,10 @@ import { createHash } from 'node:crypto';
 import { getHoldExpiry } from '../domain/bookingDeadlines.js';
 import { MAX_LIVE_HOLDS } from '../domain/limits.js';
 import { getPriceSplit } from '../domain/pricing.js';
-import { readDocument, readDocuments, requireDocument } from '../runtime/documents.js';
+import { readDocuments } from '../runtime/documents.js';
 import { RefusalError } from '../runtime/RefusalError.js';
 import { assertExpectedPolicy, assertExpectedTotal, getSessionFields } from './bookingTerms.js';
+import { readDocumentBatch } from './readDocumentBatch.js';
 import { refreshBookingListings } from './refreshBookingListings.js';
 import { assertSlotOpen, readSlotContext } from './slotAvailability.js';
 import { updateSeats } from './updateSeats.js';
@@ -63,10 +64,10 @@ export async function createHold(dependencies, input, caller) {
   const holdsQuery = db.collection('bookings').where('riderId', '==', caller.uid).where('status', '==', 'held');
 
   const booking = await db.runTransaction(async (transaction) => {
-    const existingBooking = await readDocument(reference, transaction);
+    const [existingBooking, slot] = await readDocumentBatch([reference, db.doc(`slots/${slotId}`)], transaction);
     if (existingBooking) return existingBooking;
+    if (!slot) throw new RefusalError('not_found', `slotId "${slotId}" does not exist`);
 
-    const slot = await requireDocument(db.doc(`slots/${slotId}`), transaction);
     const [context, holds] = await Promise.all([
       readSlotContext(dependencies, transaction, slot),
       readDocuments(holdsQuery, transaction),

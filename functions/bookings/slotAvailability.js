@@ -2,8 +2,9 @@ import { subMinutes } from 'date-fns/subMinutes';
 
 import { getFreeSeats, getSlotRefusalReason } from '../domain/availability.js';
 import { DURATION_MIN_RANGE } from '../domain/limits.js';
-import { readDocuments, requireDocument } from '../runtime/documents.js';
+import { readDocuments } from '../runtime/documents.js';
 import { RefusalError } from '../runtime/RefusalError.js';
+import { readDocumentBatch } from './readDocumentBatch.js';
 
 /**
  * Returns everything that decides whether `slot` is open. Reading the slots that may overlap it inside `transaction`
@@ -15,11 +16,11 @@ export async function readSlotContext({ db }, transaction, slot) {
     .where('providerId', '==', slot.providerId)
     .where('start', '>', subMinutes(slot.start, DURATION_MIN_RANGE.max))
     .where('start', '<', slot.end);
-  const [offer, provider, providerSlots] = await Promise.all([
-    requireDocument(db.doc(`offers/${slot.offerId}`), transaction),
-    requireDocument(db.doc(`providers/${slot.providerId}`), transaction),
+  const [[offer, provider], providerSlots] = await Promise.all([
+    readDocumentBatch([db.doc(`offers/${slot.offerId}`), db.doc(`providers/${slot.providerId}`)], transaction),
     readDocuments(overlapQuery, transaction),
   ]);
+  if (!offer || !provider) throw new RefusalError('not_found', `the provider of slotId "${slot.id}" is deleted`);
   return { slot, offer, provider, providerSlots };
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createBackend } from '../../support/createBackend.js';
 import { getOutcome } from '../runConcurrently.js';

@@ -1,6 +1,6 @@
 // A step type turns the current state and random arguments into an operation, or into null if it has no target.
 import { addMinutes } from 'date-fns/addMinutes';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getBookingActions } from '../../../functions/domain/bookingTransitions.js';
 import { getRescheduledPrice } from '../../../functions/domain/pricing.js';
