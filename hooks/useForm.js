@@ -44,6 +44,14 @@ export function useForm({ schema, initialValues, onSubmit }) {
     };
   }
 
+  function getChoiceProps(name) {
+    return {
+      value: getIn(formik.values, name),
+      error: getFieldError(name),
+      onChange: (value) => formik.setFieldValue(name, value),
+    };
+  }
+
   return {
     values: formik.values,
     isDirty: formik.dirty,
@@ -54,6 +62,7 @@ export function useForm({ schema, initialValues, onSubmit }) {
     submitForm: formik.submitForm,
     getFieldError,
     getTextFieldProps,
+    getChoiceProps,
     submission,
   };
 }

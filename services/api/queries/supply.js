@@ -1,4 +1,4 @@
-import { orderBy, where } from 'firebase/firestore';
+import { limit, orderBy, where } from 'firebase/firestore';
 
 import { addDaysToDate, getCoastInstant } from '../../../functions/domain/coastTime';
 
@@ -20,13 +20,14 @@ export const SUPPLY_QUERIES = {
     constraints: [where('providerId', '==', providerId), where('active', '==', true)],
   }),
 
-  listSlots: ({ providerId, fromDate, toDate }) => ({
+  listSlots: ({ providerId, fromDate, toDate, maxCount }) => ({
     collectionName: 'slots',
     constraints: [
       where('providerId', '==', providerId),
       where('start', '>=', getCoastInstant(fromDate)),
       where('start', '<', getCoastInstant(addDaysToDate(toDate, 1))),
       orderBy('start'),
+      ...(maxCount ? [limit(maxCount)] : []),
     ],
   }),
 
