@@ -1,0 +1,40 @@
+import { AsyncContent, EmptyState } from '../../../components';
+import { useAuth } from '../../../context/AuthContext';
+import { useLocalization } from '../../../context/LocalizationContext';
+import { combineQueries } from '../../../hooks/combineQueries';
+import { useQuery } from '../../../hooks/useQuery';
+import { AppScreen } from '../../shared/AppScreen';
+import { BackHeader } from '../../shared/BackHeader';
+import { OfferForm } from './OfferForm';
+
+export function OfferEditorScreen({ navigation, route }) {
+  const { offerId, sourceOfferId } = route.params ?? {};
+  const { uid: providerId } = useAuth();
+  const { t } = useLocalization();
+  // Not cached: a form that started from a stale copy would overwrite newer values.
+  const state = combineQueries({
+    provider: useQuery('getProvider', { providerId }),
+    offers: useQuery('listOffers', { providerId }),
+  });
+  const requestedOfferId = offerId ?? sourceOfferId;
+  const offer = state.data.offers?.find(({ id }) => id === requestedOfferId);
+  const header = <BackHeader title={offerId ? t('offers.editor.title') : t('offers.create')} />;
+
+  if (state.status === 'ready' && (offer || !requestedOfferId)) {
+    return <OfferForm header={header} {...state.data} offer={offer} isNew={!offerId} />;
+  }
+  return (
+    <AppScreen header={header}>
+      <AsyncContent state={state}>
+        {() => (
+          <EmptyState
+            icon="pricetags-outline"
+            title={t('offers.editor.missing.title')}
+            message={t('offers.editor.missing.message')}
+            action={{ label: t('common.goBack'), onPress: navigation.goBack }}
+          />
+        )}
+      </AsyncContent>
+    </AppScreen>
+  );
+}
