@@ -43,7 +43,15 @@ export function RootNavigator({ navigationRef }) {
   const { isRtl } = useLocalization();
   const isMotionReduced = useReducedMotion();
   const signOutCount = useCache((cache) => cache.signOutCount);
-  const linking = useMemo(() => ({ prefixes: [device.createLink('')], config: LINKING_CONFIG }), [device]);
+  const linking = useMemo(
+    () => ({
+      prefixes: [device.createLink('')],
+      config: LINKING_CONFIG,
+      // After a sign-out, the link that launched the app belongs to the previous user.
+      getInitialURL: signOutCount > 0 ? () => null : undefined,
+    }),
+    [device, signOutCount],
+  );
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } }),
     [colors],
@@ -51,17 +59,22 @@ export function RootNavigator({ navigationRef }) {
   const screenRole = role ?? 'rider';
 
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} direction={isRtl ? 'rtl' : 'ltr'}>
+    // A navigator reads `initialRouteName` only on mount, so a sign-out remounts it.
+    <NavigationContainer
+      key={signOutCount}
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      direction={isRtl ? 'rtl' : 'ltr'}
+    >
       <SearchProvider>
         <Stack.Navigator
           initialRouteName={getInitialRouteName({ uid, role, hasSkippedWelcome })}
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         >
           {/* A new key drops the open screens. It stays the same when a guest signs in as a rider, who keeps their selection. */}
-          <Stack.Group navigationKey={`${screenRole}-${signOutCount}`}>
-            {renderScreens(SCREENS_BY_ROLE[screenRole])}
-          </Stack.Group>
-          {role ? null : <Stack.Group navigationKey={String(signOutCount)}>{renderScreens(AUTH_SCREENS)}</Stack.Group>}
+          <Stack.Group navigationKey={screenRole}>{renderScreens(SCREENS_BY_ROLE[screenRole])}</Stack.Group>
+          {role ? null : renderScreens(AUTH_SCREENS)}
         </Stack.Navigator>
       </SearchProvider>
       {role ? <PushSync /> : null}
