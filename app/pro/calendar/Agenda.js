@@ -1,0 +1,63 @@
+import { AsyncList, Banner, IconTile, ListCard, ListRow, ListSkeleton, Stack } from '../../../components';
+import { useLocalization } from '../../../context/LocalizationContext';
+import { isAwayOnDate } from '../../../functions/domain/availability';
+import { getCoastDate, getMonth } from '../../../functions/domain/coastTime';
+import { useQuery } from '../../../hooks/useQuery';
+import { DayHeader } from './DayHeader';
+import { MonthCard } from './MonthCard';
+import { SlotCard } from './SlotCard';
+import { useMonthSlots } from './useMonthSlots';
+
+function EmptyDay({ canAddSessions }) {
+  const { t } = useLocalization();
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="sunny-outline" />}
+        title={t('calendar.emptyDay')}
+        subtitle={canAddSessions ? t('calendar.emptyDayHint') : null}
+      />
+    </ListCard>
+  );
+}
+
+/** The month of `date`, followed by that date's slots and riders. */
+export function Agenda({ provider, offers, date, now, isLocked, onSelectDate, onEditSlot, onEditAwayPeriod }) {
+  const { t, formatError } = useLocalization();
+  const today = getCoastDate(now);
+  const slots = useMonthSlots({ provider, offers, month: getMonth(date), now });
+  const daySlots = slots.data.filter((slot) => slot.date === date);
+  const bookingParams = daySlots.some(({ booked }) => booked > 0) && { providerId: provider.id, date };
+  const bookings = useQuery('listSeatOccupyingBookings', bookingParams, { cacheKey: `dayBookings/${date}` });
+
+  const header = (
+    <Stack gap="sm">
+      <MonthCard provider={provider} slots={slots.data} today={today} selectedDate={date} onSelectDate={onSelectDate} />
+      <DayHeader
+        provider={provider}
+        date={date}
+        today={today}
+        daySlots={daySlots}
+        onEditAwayPeriod={onEditAwayPeriod}
+      />
+      {bookings.error ? (
+        <Banner
+          tone="danger"
+          message={formatError(bookings.error)}
+          action={{ label: t('common.retry'), onPress: bookings.refresh }}
+        />
+      ) : null}
+    </Stack>
+  );
+
+  return (
+    <AsyncList
+      state={slots}
+      items={daySlots}
+      header={header}
+      skeleton={<ListSkeleton count={2} />}
+      empty={isAwayOnDate(provider, date) ? null : <EmptyDay canAddSessions={!isLocked && date >= today} />}
+      renderItem={({ item }) => <SlotCard slot={item} dayBookings={bookings.data} now={now} onEdit={onEditSlot} />}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { Fragment } from 'react';
+
+import { Avatar, Divider, KeyValueRow, ListRow, Stack } from '../../../components';
+import { useLocalization } from '../../../context/LocalizationContext';
+import { useAction } from '../../../hooks/useAction';
+import { ActionConfirmationSheet } from '../../shared/ActionConfirmationSheet';
+import { sumField } from '../dashboard/sessionTotals';
+
+function ConflictRow({ booking: { riderName, riders, start, offerTitle, depositEgp } }) {
+  const { t, formatDateTime, formatDetails, formatMoney } = useLocalization();
+  return (
+    <ListRow
+      accessible
+      leading={<Avatar name={riderName} size={36} />}
+      title={riderName ?? t('common.deletedUser')}
+      subtitle={formatDetails([formatDateTime(new Date(start)), offerTitle, t('common.riders', { count: riders })])}
+      value={formatMoney(depositEgp)}
+    />
+  );
+}
+
+/** `bookings` come from the `away_has_bookings` refusal of `setAwayPeriod`. `onConfirm` returns a promise. */
+export function AwayConflictSheet({ bookings, period, onConfirm, onClose }) {
+  const { t, formatMoney } = useLocalization();
+  const cancellation = useAction(onConfirm);
+  const amount = formatMoney(sumField(bookings, 'depositEgp'));
+
+  return (
+    <ActionConfirmationSheet
+      action={cancellation}
+      isDestructive
+      title={t('calendar.away.conflictTitle', { count: bookings.length })}
+      message={t('calendar.away.conflictMessage', { period })}
+      confirmLabel={t('calendar.away.conflictConfirm', { amount })}
+      cancelLabel={t('calendar.away.otherDates')}
+      onClose={onClose}
+    >
+      <Stack>
+        {bookings.map((booking) => (
+          <Fragment key={booking.id}>
+            <ConflictRow booking={booking} />
+            <Divider />
+          </Fragment>
+        ))}
+        <KeyValueRow isEmphasized label={t('dashboard.weather.refundTotal')} value={amount} />
+      </Stack>
+    </ActionConfirmationSheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { Sheet, Text } from '../../../components';
+import { useLocalization } from '../../../context/LocalizationContext';
+import { useServices } from '../../../context/ServicesContext';
+import { useAction } from '../../../hooks/useAction';
+import { ActionButton } from '../../shared/ActionButton';
+import { AwayConflictSheet } from './AwayConflictSheet';
+import { EndAwayPeriodButton } from './EndAwayPeriodButton';
+import { PlanningRangeField } from './PlanningRangeField';
+
+export function AwayPeriodSheet({ provider, now, onDone, onClose }) {
+  const { api } = useServices();
+  const { t, formatDateRange } = useLocalization();
+  const isAway = Boolean(provider.awayUntil);
+  const [range, setRange] = useState(isAway ? { fromDate: provider.awayFrom, toDate: provider.awayUntil } : null);
+  const period = range && formatDateRange(range.fromDate, range.toDate);
+
+  async function saveAwayPeriod({ shouldCancelBookings }) {
+    await api.callFunction('setAwayPeriod', {
+      awayFrom: range.fromDate,
+      awayUntil: range.toDate,
+      shouldCancelBookings,
+    });
+    onDone({ title: t('calendar.away.period', { period }) });
+  }
+
+  const submission = useAction(() => saveAwayPeriod({ shouldCancelBookings: false }));
+  const hasConflict = submission.error?.reason === 'away_has_bookings';
+
+  function closeUnlessRunning() {
+    if (!submission.isRunning) onClose();
+  }
+
+  const footer = (
+    <>
+      <ActionButton
+        action={submission}
+        label={t('calendar.away.save')}
+        disabledReason={range ? null : t('calendar.chooseDates')}
+      />
+      <EndAwayPeriodButton isAway={isAway} onDone={onDone} />
+    </>
+  );
+
+  return (
+    <Sheet title={t('calendar.away.title')} footer={footer} onClose={closeUnlessRunning}>
+      <Text color="textMuted">{t('calendar.away.explanation')}</Text>
+      <PlanningRangeField
+        provider={provider}
+        now={now}
+        isInitiallyExpanded={!isAway}
+        hint={isAway ? t('calendar.away.replaces') : null}
+        value={range}
+        onChange={setRange}
+      />
+      {hasConflict ? (
+        <AwayConflictSheet
+          bookings={submission.error.details.bookings}
+          period={period}
+          onConfirm={() => saveAwayPeriod({ shouldCancelBookings: true })}
+          onClose={submission.clearError}
+        />
+      ) : null}
+    </Sheet>
+  );
+}
