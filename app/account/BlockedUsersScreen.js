@@ -1,13 +1,12 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 
 import { AsyncList, EmptyState, Text } from '../../components';
 import { useAuth } from '../../context/AuthContext';
 import { useLocalization } from '../../context/LocalizationContext';
-import { useServices } from '../../context/ServicesContext';
-import { useAction } from '../../hooks/useAction';
 import { useQuery } from '../../hooks/useQuery';
 import { AppScreen } from '../shared/AppScreen';
 import { BackHeader } from '../shared/BackHeader';
+import { BlockUserSheet } from '../shared/BlockUserSheet';
 import { PersonCard } from './PersonCard';
 import { useUserQuery } from './useUserQuery';
 
@@ -26,19 +25,22 @@ function useCounterpartName(counterpartId) {
     : { status: threadQuery.status, name: threadQuery.data?.[0].counterpartName };
 }
 
-const BlockedUserCard = memo(function BlockedUserCard({ userId }) {
-  const { api } = useServices();
+const BlockedUserCard = memo(function BlockedUserCard({ userId, onUnblock }) {
   const { t } = useLocalization();
-  const counterpart = useCounterpartName(userId);
-  const removal = useAction(() => api.unblockUser(userId));
-  const name = counterpart.name ?? t('account.blocked.unknownName');
+  const { status, name } = useCounterpartName(userId);
+  const fallbackName = t('account.blocked.unknownName');
+  const person = { userId, name: name ?? fallbackName };
 
   return (
     <PersonCard
-      isLoading={counterpart.status === 'loading'}
+      isLoading={status === 'loading'}
       name={name}
-      removal={removal}
-      buttonProps={{ label: t('account.blocked.unblock'), 'aria-label': t('account.blocked.unblockNamed', { name }) }}
+      fallbackName={fallbackName}
+      action={{
+        label: t('common.blocking.actions.unblock'),
+        'aria-label': t('account.blocked.unblockNamed', { name: person.name }),
+        onPress: () => onUnblock(person),
+      }}
     />
   );
 });
@@ -46,19 +48,20 @@ const BlockedUserCard = memo(function BlockedUserCard({ userId }) {
 export function BlockedUsersScreen() {
   const { t } = useLocalization();
   const userQuery = useUserQuery();
+  const [selectedPerson, setSelectedPerson] = useState(null);
   const blockedUserIds = userQuery.data?.blockedUserIds ?? [];
 
   return (
     <AppScreen
       header={<BackHeader title={t('account.blocked.title')} />}
-      offlineHint={t('account.offlineHint')}
+
       isScrollable={false}
     >
       <AsyncList
         state={userQuery}
         items={blockedUserIds}
         keyExtractor={(userId) => userId}
-        renderItem={({ item }) => <BlockedUserCard userId={item} />}
+        renderItem={({ item }) => <BlockedUserCard userId={item} onUnblock={setSelectedPerson} />}
         windowSize={RENDER_WINDOW_SIZE}
         header={blockedUserIds.length > 0 ? <Text color="textMuted">{t('account.blocked.intro')}</Text> : null}
         empty={
@@ -69,6 +72,9 @@ export function BlockedUsersScreen() {
           />
         }
       />
+      {selectedPerson ? (
+        <BlockUserSheet {...selectedPerson} operation="unblock" onClose={() => setSelectedPerson(null)} />
+      ) : null}
     </AppScreen>
   );
 }

@@ -10,7 +10,7 @@ export function BusinessLinks() {
   const { navigate } = useNavigation();
   const { uid } = useAuth();
   const { t } = useLocalization();
-  const { data: provider } = useQuery('getProvider', { providerId: uid });
+  const { data: provider } = useQuery('getProvider', { providerId: uid }, { cacheKey: 'ownProvider' });
   const unreadCount = useUnreadNoticeCount();
   const noticesTitle = t('common.tabs.notices');
 

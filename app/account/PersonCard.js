@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Banner, Button, Card, ListRow, ListSkeleton, Row } from '../../components';
+import { Avatar, Button, Card, ListRow, ListSkeleton, Row } from '../../components';
 
-/** A list entry with a button that runs the `useAction` state `removal`. `buttonProps` holds the button's labels. */
-export function PersonCard({ isLoading, name, photoUrl, caption, onPress, removal, buttonProps }) {
+/** `fallbackName` is the title when `name` cannot be read. `action` holds Button props. */
+export function PersonCard({ isLoading, name, fallbackName, photoUrl, caption, onPress, action, children }) {
   if (isLoading) return <ListSkeleton count={1} />;
 
   return (
@@ -11,22 +11,15 @@ export function PersonCard({ isLoading, name, photoUrl, caption, onPress, remova
       <Row isWrapping gap="sm" justify="end">
         <ListRow
           leading={<Avatar name={name} photoUrl={photoUrl} />}
-          title={name}
+          title={name ?? fallbackName}
           subtitle={caption}
           hasChevron={false}
           onPress={onPress}
           style={styles.identity}
         />
-        <Button
-          isCompact
-          variant="soft"
-          isLoading={removal.isRunning}
-          disabled={Boolean(removal.disabledReason)}
-          onPress={removal.run}
-          {...buttonProps}
-        />
+        <Button isCompact variant="soft" {...action} />
       </Row>
-      {removal.errorMessage ? <Banner tone="danger" message={removal.errorMessage} /> : null}
+      {children}
     </Card>
   );
 }

@@ -31,7 +31,7 @@ export function SignOutRow() {
         action={signOut}
         title={t('account.signOut.title')}
         message={t('account.signOut.message')}
-        confirmLabel={t('account.signOut.action')}
+        confirmLabel={t('account.signOut.confirm')}
         onClose={() => setIsConfirming(false)}
       />
     </>

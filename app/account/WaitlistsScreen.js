@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { AsyncList, EmptyState, Text } from '../../components';
+import { AsyncList, Banner, EmptyState, Text } from '../../components';
 import { useAuth } from '../../context/AuthContext';
 import { useLocalization } from '../../context/LocalizationContext';
 import { useServices } from '../../context/ServicesContext';
@@ -17,18 +17,27 @@ const WaitlistCard = memo(function WaitlistCard({ providerId }) {
   const { t, formatDate } = useLocalization();
   const { status, data: provider } = useQuery('getProvider', { providerId });
   const removal = useAction(() => api.leaveWaitlist(providerId));
-  const name = provider?.displayName ?? t('account.waitlists.unavailable');
+  const name = provider?.displayName;
+  const fallbackName = t('account.waitlists.unavailable');
 
   return (
     <PersonCard
       isLoading={status === 'loading'}
       name={name}
+      fallbackName={fallbackName}
       photoUrl={provider?.photoUrl}
       caption={provider?.awayUntil && t('profile.away.until', { date: formatDate(provider.awayUntil) })}
       onPress={provider ? () => navigation.navigate('ProviderProfile', { providerId }) : undefined}
-      removal={removal}
-      buttonProps={{ label: t('account.waitlists.leave'), 'aria-label': t('account.waitlists.leaveNamed', { name }) }}
-    />
+      action={{
+        label: t('account.waitlists.leave'),
+        'aria-label': t('account.waitlists.leaveNamed', { name: name ?? fallbackName }),
+        isLoading: removal.isRunning,
+        disabled: Boolean(removal.disabledReason),
+        onPress: removal.run,
+      }}
+    >
+      {removal.errorMessage ? <Banner tone="danger" message={removal.errorMessage} /> : null}
+    </PersonCard>
   );
 });
 
@@ -40,7 +49,7 @@ export function WaitlistsScreen({ navigation }) {
   return (
     <AppScreen
       header={<BackHeader title={t('account.waitlists.title')} />}
-      offlineHint={t('account.offlineHint')}
+      offlineHint={t('account.waitlists.offlineHint')}
       isScrollable={false}
     >
       <AsyncList
