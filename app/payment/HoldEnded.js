@@ -5,7 +5,9 @@ import { useLocalization } from '../../context/LocalizationContext';
 import { AppScreen } from '../shared/AppScreen';
 import { BackHeader } from '../shared/BackHeader';
 
-export function HoldEnded({ booking: { providerId, offerId, date, riders, refundEgp, refundStatus } }) {
+const MESSAGE_KEYS_BY_CANCEL_REASON = { weather: 'errors.slot_closed', away: 'errors.provider_away' };
+
+export function HoldEnded({ booking: { providerId, offerId, date, riders, cancelReason, refundEgp, refundStatus } }) {
   const navigation = useNavigation();
   const { t, formatMoney } = useLocalization();
   const openSlotPicker = () => navigation.popTo('SlotPicker', { providerId, offerId, date, riders });
@@ -26,7 +28,7 @@ export function HoldEnded({ booking: { providerId, offerId, date, riders, refund
           icon="hourglass-outline"
           tone="warning"
           title={t('payment.expired.title')}
-          message={t('payment.expired.message')}
+          message={t(MESSAGE_KEYS_BY_CANCEL_REASON[cancelReason] ?? 'payment.expired.message')}
         />
       )}
     </AppScreen>

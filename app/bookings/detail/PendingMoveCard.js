@@ -15,8 +15,11 @@ export function PendingMoveCard({ booking, request }) {
     <Card gap="md">
       <Row gap="md" align="start">
         <IconTile icon="swap-horizontal" tone="warning" />
-        <Stack flex={1} gap="xs">
-          <Text variant="subheading">{t('bookings.move.pendingTitle', { start: formatDateTime(newStart) })}</Text>
+        <Stack flex={1}>
+          <Text variant="small" color="warning">
+            {t('bookings.move.pendingTitle')}
+          </Text>
+          <Text variant="subheading">{formatDateTime(newStart)}</Text>
           {hasNewTerms ? (
             <Text variant="caption">
               {t('bookings.move.newTerms', { offerTitle: newOfferTitle, amount: formatMoney(newTotalEgp) })}

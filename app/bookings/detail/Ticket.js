@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Card, Divider, Row, Stack, Text } from '../../../components';
 import { SPACING, TICKET_GRADIENT } from '../../../constants/theme';
 import { useLocalization } from '../../../context/LocalizationContext';
+import { useTheme } from '../../../context/ThemeContext';
+import { SEAT_OCCUPYING_STATUSES } from '../../../functions/domain/bookingTransitions';
 import { useBookingAmounts } from '../useBookingAmounts';
 import { useBookingLabels } from '../useBookingLabels';
 
@@ -29,17 +31,22 @@ function AmountLine({ label, caption, amount, color }) {
 
 /** The booking's session above `children`, and its amounts below. */
 export function Ticket({ booking, now, counterpartName, children }) {
+  const { colors } = useTheme();
   const { formatDateTime, formatDetails } = useLocalization();
   const { offerTitle, riderCount } = useBookingLabels(booking);
   const amounts = useBookingAmounts(booking, now);
+  // A cancelled or expired booking must not look like a valid ticket at a glance.
+  const { gradient, textColor } = SEAT_OCCUPYING_STATUSES.includes(booking.status)
+    ? { gradient: TICKET_GRADIENT, textColor: 'onImage' }
+    : { gradient: [colors.border, colors.surfaceMuted], textColor: 'text' };
 
   return (
     <Card padding="none">
-      <LinearGradient colors={TICKET_GRADIENT} start={{ x: 0, y: 0.3 }} end={{ x: 1, y: 0.7 }} style={styles.header}>
-        <Text role="heading" variant="heading" color="onImage">
+      <LinearGradient colors={gradient} start={{ x: 0, y: 0.3 }} end={{ x: 1, y: 0.7 }} style={styles.header}>
+        <Text role="heading" variant="heading" color={textColor}>
           {formatDateTime(booking.start)}
         </Text>
-        <Text color="onImage">{formatDetails([offerTitle, counterpartName, riderCount])}</Text>
+        <Text color={textColor}>{formatDetails([offerTitle, counterpartName, riderCount])}</Text>
       </LinearGradient>
       {children}
       {amounts.length > 0 ? (

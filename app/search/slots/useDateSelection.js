@@ -25,10 +25,10 @@ export function useDateSelection({ offer, fromDate, preferredSeats, movedBooking
   // The listing counts the moved booking's own seats, so its date may have open slots that the listing omits.
   const selectableDates = movedBooking ? [...openDates, movedBooking.date].sort() : openDates;
   // A listing omits the offers beyond MAX_LISTED_OFFERS_PER_SPOT, so any date of such an offer may be open.
-  const isUnlisted = listingQuery.status === 'ready' && !listedOffer;
+  const isUnlisted = !listedOffer;
 
   // The preselection is stored, so that a live update never moves it to another date.
-  if (!date && (selectableDates.length > 0 || isUnlisted)) {
+  if (!date && listingQuery.status === 'ready' && (selectableDates.length > 0 || isUnlisted)) {
     // Today's listed seat count may belong to a slot that has since started, so a group starts from tomorrow.
     const firstDate = fromDate ?? (preferredSeats > 1 ? addDaysToDate(today, 1) : today);
     const preferredDate = listDatesWithSeats(preferredSeats).find((openDate) => openDate >= firstDate);
