@@ -117,7 +117,7 @@ captureScreen('search-results-sort', { ...RESULTS, interact: pressButtons('searc
 captureScreen('search-filters-selected', { ...RESULTS, isMainScreen: true, interact: selectFilters });
 captureScreen('search-filters-dates', {
   ...RESULTS,
-  interact: pressButtons('search.filters.names.dates', 'search.filters.anyDates'),
+  interact: pressButtons('search.filters.names.dates'),
 });
 captureScreen('search-filters-invalid-price', {
   ...RESULTS,
