@@ -18,6 +18,7 @@ export function PhotoField({ kind = 'photo', photoUrl, name, spotCode }) {
   const { t } = useLocalization();
   const upload = useMediaUpload(kind);
   const [isPicking, setIsPicking] = useState(false);
+  const isDisabled = upload.isRunning || Boolean(upload.disabledReason);
   const label = photoUrl ? t(`profileEditor.changeImage.${kind}`) : t(`profileEditor.addImage.${kind}`);
   const hint = upload.disabledReason ?? t(`profileEditor.imageHints.${kind}`);
 
@@ -26,7 +27,7 @@ export function PhotoField({ kind = 'photo', photoUrl, name, spotCode }) {
       <Touchable
         aria-label={label}
         accessibilityHint={hint}
-        disabled={upload.isRunning || Boolean(upload.disabledReason)}
+        disabled={isDisabled}
         onPress={() => setIsPicking(true)}
         style={styles.row}
       >
@@ -41,7 +42,7 @@ export function PhotoField({ kind = 'photo', photoUrl, name, spotCode }) {
             {hint}
           </Text>
         </Stack>
-        <IconTile icon="camera-outline" size={36} />
+        <IconTile icon="camera-outline" tone={isDisabled ? 'neutral' : 'info'} size={36} />
       </Touchable>
       <UploadStatus upload={upload} />
       {isPicking ? <MediaSourceSheet title={label} onPick={upload.run} onClose={() => setIsPicking(false)} /> : null}
@@ -50,6 +51,7 @@ export function PhotoField({ kind = 'photo', photoUrl, name, spotCode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  // The row states why it is disabled, so it does not fade.
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, opacity: 1 },
   cover: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.field },
 });
