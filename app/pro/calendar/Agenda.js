@@ -1,4 +1,4 @@
-import { AsyncList, Banner, IconTile, ListCard, ListRow, ListSkeleton, Stack } from '../../../components';
+import { AsyncList, Banner, IconTile, ListCard, ListRow, ListSkeleton, Stack, Text } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { isAwayOnDate } from '../../../functions/domain/availability';
 import { getCoastDate, getMonth } from '../../../functions/domain/coastTime';
@@ -22,7 +22,7 @@ function EmptyDay({ canAddSessions }) {
 }
 
 /** The month of `date`, followed by that date's slots and riders. */
-export function Agenda({ provider, offers, date, now, isLocked, onSelectDate, onEditSlot, onEditAwayPeriod }) {
+export function Agenda({ provider, offers, date, now, lock, onSelectDate, onEditSlot, onEditAwayPeriod }) {
   const { t, formatError } = useLocalization();
   const today = getCoastDate(now);
   const slots = useMonthSlots({ provider, offers, month: getMonth(date), now });
@@ -32,6 +32,7 @@ export function Agenda({ provider, offers, date, now, isLocked, onSelectDate, on
 
   const header = (
     <Stack gap="sm">
+      {lock ? <Banner {...lock} /> : null}
       <MonthCard provider={provider} slots={slots.data} today={today} selectedDate={date} onSelectDate={onSelectDate} />
       <DayHeader
         provider={provider}
@@ -50,13 +51,20 @@ export function Agenda({ provider, offers, date, now, isLocked, onSelectDate, on
     </Stack>
   );
 
+  const timeZoneNote = (
+    <Text variant="caption" color="textMuted" align="center">
+      {t('common.egyptTime')}
+    </Text>
+  );
+
   return (
     <AsyncList
       state={slots}
       items={daySlots}
       header={header}
+      footer={daySlots.length > 0 ? timeZoneNote : null}
       skeleton={<ListSkeleton count={2} />}
-      empty={isAwayOnDate(provider, date) ? null : <EmptyDay canAddSessions={!isLocked && date >= today} />}
+      empty={isAwayOnDate(provider, date) ? null : <EmptyDay canAddSessions={!lock && date >= today} />}
       renderItem={({ item }) => <SlotCard slot={item} dayBookings={bookings.data} now={now} onEdit={onEditSlot} />}
     />
   );

@@ -12,8 +12,8 @@ function ConflictRow({ booking: { riderName, riders, start, offerTitle, depositE
     <ListRow
       accessible
       leading={<Avatar name={riderName} size={36} />}
-      title={riderName ?? t('common.deletedUser')}
-      subtitle={formatDetails([formatDateTime(new Date(start)), offerTitle, t('common.riders', { count: riders })])}
+      title={formatDetails([riderName ?? t('common.deletedUser'), t('common.riders', { count: riders })])}
+      subtitle={formatDetails([formatDateTime(new Date(start)), offerTitle])}
       value={formatMoney(depositEgp)}
     />
   );

@@ -1,18 +1,17 @@
-import { Chip, Header, IconButton } from '../../../components';
+import { Header, IconButton } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 
-export function CalendarToolbar({ provider, onEditAwayPeriod, onRemoveSlots }) {
+export function CalendarToolbar({ onEditAwayPeriod, onRemoveSlots }) {
   const { t } = useLocalization();
   const actions = (
     <>
-      <Chip
+      <IconButton
+        variant="outline"
         icon="airplane-outline"
-        label={t('calendar.legend.away')}
-        aria-label={t('calendar.away.title')}
-        isSelected={Boolean(provider.awayUntil)}
+        label={t('calendar.away.title')}
         onPress={onEditAwayPeriod}
       />
-      <IconButton icon="trash-outline" label={t('calendar.remove.title')} onPress={onRemoveSlots} />
+      <IconButton variant="outline" icon="trash-outline" label={t('calendar.remove.title')} onPress={onRemoveSlots} />
     </>
   );
   return <Header isLarge title={t('common.tabs.calendar')} trailing={actions} />;

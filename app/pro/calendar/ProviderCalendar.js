@@ -15,15 +15,13 @@ import { RemoveSlotsSheet } from './RemoveSlotsSheet';
 import { SlotSheet } from './SlotSheet';
 import { useCalendarLock } from './useCalendarLock';
 
-function CalendarFooter({ outcome, lock, onAddSlots }) {
+function CalendarFooter({ outcome, isLocked, onAddSlots }) {
   const { t } = useLocalization();
   const offlineReason = useOfflineReason();
   return (
     <>
       {outcome ? <Banner tone="success" title={outcome.title} message={outcome.message} /> : null}
-      {lock ? (
-        <Banner {...lock} />
-      ) : (
+      {isLocked ? null : (
         <Button icon="add" label={t('calendar.add.title')} disabledReason={offlineReason} onPress={onAddSlots} />
       )}
     </>
@@ -65,16 +63,14 @@ export function ProviderCalendar({ provider, offers, hasSlots }) {
 
   const sheetProps = { provider, onDone: showOutcome, onClose: () => setSheet(null) };
   const rangeSheetProps = { ...sheetProps, offers, now, initialDate: date < today ? today : date };
+  const footer = (
+    <CalendarFooter outcome={outcome} isLocked={Boolean(lock)} onAddSlots={() => setSheet({ name: 'add' })} />
+  );
+
   return (
     <AppScreen
-      header={
-        <CalendarToolbar
-          provider={provider}
-          onEditAwayPeriod={editAwayPeriod}
-          onRemoveSlots={() => setSheet({ name: 'remove' })}
-        />
-      }
-      footer={<CalendarFooter outcome={outcome} lock={lock} onAddSlots={() => setSheet({ name: 'add' })} />}
+      header={<CalendarToolbar onEditAwayPeriod={editAwayPeriod} onRemoveSlots={() => setSheet({ name: 'remove' })} />}
+      footer={lock && !outcome ? null : footer}
       isScrollable={false}
     >
       <Agenda
@@ -82,7 +78,7 @@ export function ProviderCalendar({ provider, offers, hasSlots }) {
         offers={offers}
         date={date}
         now={now}
-        isLocked={Boolean(lock)}
+        lock={lock}
         onSelectDate={selectDate}
         onEditSlot={editSlot}
         onEditAwayPeriod={editAwayPeriod}

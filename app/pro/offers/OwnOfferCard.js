@@ -13,7 +13,7 @@ function OfferBadges({ offer }) {
       {offer.active ? null : <Badge tone="warning" icon="pause" label={t('offers.inactive')} />}
       <Badge icon="people-outline" label={t('common.places', { count: offer.maxRiders })} />
       <Badge icon="refresh-circle-outline" label={t(`catalog.policies.${offer.policy}`)} />
-      {offer.gearIncluded ? <Badge label={t('offers.fields.gearIncluded')} /> : null}
+      {offer.active && offer.gearIncluded ? <Badge label={t('offers.fields.gearIncluded')} /> : null}
     </Row>
   );
 }

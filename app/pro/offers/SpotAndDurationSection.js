@@ -40,7 +40,8 @@ export function SpotAndDurationSection({ form, isLocked }) {
         <Stepper
           label={t('offers.fields.durationMin')}
           step={DURATION_STEP_MIN}
-          formatValue={formatDuration}
+          // Always in minutes: a label of changing width would move the buttons between taps.
+          formatValue={(minutes) => t('common.minutes', { minutes })}
           {...DURATION_MIN_RANGE}
           {...form.getChoiceProps('durationMin')}
         />
