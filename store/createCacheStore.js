@@ -1,17 +1,13 @@
 import { createStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
+import { createFilePersistence } from './createFilePersistence';
+
+const FILE_NAME = 'offline-cache';
 const MAX_ENTRIES_PER_GROUP = 3;
 const MAX_DOCUMENTS_PER_ENTRY = 300;
 
 const EMPTY_CACHE = { session: null, spotCode: null, entries: {}, lastSyncedAt: null };
-
-const DATE_CODEC = {
-  replacer(key, value) {
-    return this[key] instanceof Date ? { $date: value } : value;
-  },
-  reviver: (_, value) => (value?.$date ? new Date(value.$date) : value),
-};
 
 function getGroupName(cacheKey) {
   return cacheKey.split('/')[0];
@@ -37,6 +33,8 @@ export function createCacheStore(fileStorage) {
     setSession(session) {
       const { session: previousSession, signOutCount } = get();
       const hasUserLeft = previousSession && previousSession.uid !== session?.uid;
+      // Unlike overwriting the file, deleting it also succeeds on a full disk.
+      if (hasUserLeft) fileStorage.removeItem(FILE_NAME);
       set(hasUserLeft ? { ...EMPTY_CACHE, session, signOutCount: signOutCount + 1 } : { session });
     },
 
@@ -51,9 +49,10 @@ export function createCacheStore(fileStorage) {
 
   return createStore(
     persist(createState, {
-      name: 'offline-cache',
+      name: FILE_NAME,
       version: 1,
-      storage: createJSONStorage(() => fileStorage, DATE_CODEC),
+      migrate: () => EMPTY_CACHE,
+      storage: createFilePersistence(fileStorage),
       partialize: ({ session, spotCode, entries, lastSyncedAt }) => ({ session, spotCode, entries, lastSyncedAt }),
     }),
   );

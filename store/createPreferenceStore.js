@@ -1,5 +1,7 @@
 import { createStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+
+import { createFilePersistence } from './createFilePersistence';
 
 /** Settings of the device, which outlast a sign-out. A null `locale` follows the device's language. */
 export function createPreferenceStore(fileStorage) {
@@ -10,6 +12,6 @@ export function createPreferenceStore(fileStorage) {
     setPreferences: (preferences) => set(preferences),
   });
   return createStore(
-    persist(createState, { name: 'preferences', version: 1, storage: createJSONStorage(() => fileStorage) }),
+    persist(createState, { name: 'preferences', version: 1, storage: createFilePersistence(fileStorage) }),
   );
 }
