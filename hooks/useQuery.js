@@ -20,16 +20,19 @@ export function useQuery(queryName, params, { cacheKey } = {}) {
   const { api, clock } = useServices();
   const isOnline = useIsOnline();
   const uid = useCache((cache) => cache.session?.uid);
+  const signOutCount = useCache((cache) => cache.signOutCount);
   const storeEntry = useCache((cache) => cache.storeEntry);
   const cachedData = useCache((cache) => (params ? cache.entries[cacheKey] : undefined));
   const [latestResult, setLatestResult] = useState({});
   const [attempt, setAttempt] = useState(0);
   const subscriptionRef = useRef(null);
-  const queryKey = params ? JSON.stringify([queryName, params]) : null;
+  // `signOutCount` invalidates a result when its user leaves; `uid` would also invalidate a guest's when they sign in.
+  const queryKey = params ? JSON.stringify({ queryName, params, signOutCount }) : null;
 
   useEffect(() => {
     if (!queryKey) return undefined;
-    subscriptionRef.current = api.subscribe(...JSON.parse(queryKey), {
+    const request = JSON.parse(queryKey);
+    subscriptionRef.current = api.subscribe(request.queryName, request.params, {
       onResult({ data, hasMore }) {
         setLatestResult({ queryKey, attempt, data, hasMore });
         if (cacheKey) storeEntry({ uid, cacheKey, data, syncedAt: clock.getNow() });
