@@ -63,13 +63,9 @@ module.exports = {
       backgroundImage: './assets/adaptive-icon-background.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
     },
-    // Added by Expo's template or by a library manifest, and unused. Sorting spots needs only a coarse location.
+    // Added by Expo's template or by a library manifest, and unused.
     // WRITE_EXTERNAL_STORAGE stays, because expo-image-picker's camera requires it below Android 10.
-    blockedPermissions: [
-      'android.permission.ACCESS_FINE_LOCATION',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
     'expo-apple-authentication',

@@ -56,3 +56,20 @@ test('getPosition reports unavailable after 8 seconds without a position', async
 
   expect(await result).toEqual({ status: 'unavailable' });
 });
+
+test('getPosition ignores the last known position with isPrecise', async () => {
+  Location.getLastKnownPositionAsync.mockResolvedValue({ coords: { latitude: 27.4, longitude: 33.7 } });
+
+  expect(await location.getPosition({ shouldPrompt: true, isPrecise: true })).toMatchObject({
+    position: { lat: 28.5, lng: 34.5 },
+  });
+});
+
+test.each([
+  [100, 'granted'],
+  [101, 'unavailable'],
+])('getPosition with isPrecise reports an accuracy of %i m as %s', async (accuracy, status) => {
+  Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 28.5, longitude: 34.5, accuracy } });
+
+  expect(await location.getPosition({ shouldPrompt: true, isPrecise: true })).toMatchObject({ status });
+});

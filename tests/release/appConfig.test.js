@@ -28,6 +28,7 @@ describe('without settings', () => {
   test("Android's manifest declares only the permissions that the app uses", () => {
     expect(listAndroidPermissions(undefined)).toEqual([
       'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
       'CAMERA',
       'INTERNET',
       'VIBRATE',
@@ -36,12 +37,7 @@ describe('without settings', () => {
   });
 
   test("Android's manifest removes the unused permissions that libraries add", () => {
-    expect(listAndroidPermissions('remove')).toEqual([
-      'ACCESS_FINE_LOCATION',
-      'READ_EXTERNAL_STORAGE',
-      'RECORD_AUDIO',
-      'SYSTEM_ALERT_WINDOW',
-    ]);
+    expect(listAndroidPermissions('remove')).toEqual(['READ_EXTERNAL_STORAGE', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']);
   });
 
   test('iOS has purpose strings for the camera, location in use and photos only', () => {
