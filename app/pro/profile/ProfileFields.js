@@ -12,14 +12,6 @@ export function ProfileFields({ form, isTypeLocked }) {
   const { t } = useLocalization();
   const bioRef = useRef(null);
 
-  function getChoiceProps(name) {
-    return {
-      value: form.values[name],
-      error: form.getFieldError(name),
-      onChange: (value) => form.setFieldValue(name, value),
-    };
-  }
-
   return (
     <>
       <TextField
@@ -41,14 +33,14 @@ export function ProfileFields({ form, isTypeLocked }) {
         inputStyle={styles.bio}
         {...form.getTextFieldProps('bio')}
       />
-      <ProviderTypeField isLocked={isTypeLocked} {...getChoiceProps('type')} />
+      <ProviderTypeField isLocked={isTypeLocked} {...form.getChoiceProps('type')} />
       {form.values.type === 'instructor' ? null : (
         <Card>
           <Stepper
             label={t('profileEditor.instructorCount')}
             hint={t('profileEditor.instructorCountHint')}
             {...INSTRUCTOR_COUNT_RANGE}
-            {...getChoiceProps('instructorCount')}
+            {...form.getChoiceProps('instructorCount')}
           />
         </Card>
       )}
@@ -57,7 +49,7 @@ export function ProfileFields({ form, isTypeLocked }) {
           isMultiple
           label={t('profileEditor.spots')}
           options={SPOT_CODES.map((code) => ({ value: code, label: t(`catalog.spots.${code}`) }))}
-          {...getChoiceProps('spots')}
+          {...form.getChoiceProps('spots')}
         />
       </Card>
       <Card>
@@ -65,7 +57,7 @@ export function ProfileFields({ form, isTypeLocked }) {
           isMultiple
           label={t('profileEditor.languages')}
           options={LANGUAGES.map((code) => ({ value: code, label: t(`catalog.languages.${code}`) }))}
-          {...getChoiceProps('languages')}
+          {...form.getChoiceProps('languages')}
         />
       </Card>
     </>

@@ -8,7 +8,7 @@ import { DocumentPreview } from '../../shared/documents/DocumentPreview';
 import { FullScreenDocument } from '../../shared/documents/FullScreenDocument';
 
 // The preview scrolls its own pages, so a small phone needs room around it to scroll the screen.
-const PREVIEW_HEIGHT_RATIO = 0.36;
+const PREVIEW_HEIGHT_RATIO = 0.35;
 
 /** A document, and the decision on it once there is one. */
 export function DocumentPanel({ document, onLoad }) {
