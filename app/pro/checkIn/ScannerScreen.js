@@ -16,13 +16,12 @@ import { Viewfinder } from './Viewfinder';
 function CameraPrompt({ onAllow }) {
   const { t } = useLocalization();
   return (
-    <Card>
+    <Card padding="xs">
       <EmptyState
-        isCompact
         icon="camera-outline"
         title={t('checkIn.camera.title')}
         message={t('checkIn.camera.message')}
-        action={{ variant: 'primary', label: t('checkIn.camera.allow'), onPress: onAllow }}
+        action={{ label: t('checkIn.camera.allow'), onPress: onAllow }}
       />
     </Card>
   );

@@ -36,7 +36,7 @@ export function Viewfinder({ isPending, onScan }) {
             {isPending ? t('checkIn.checking') : (offlineReason ?? t('checkIn.hint'))}
           </Text>
         </View>
-        <Stack flex={3} />
+        <Stack flex={6} />
         <IconButton
           variant={isTorchOn ? 'primary' : 'onImage'}
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Card, EmptyState, SectionHeader } from '../../../components';
+import { Banner, Card, EmptyState, SectionHeader } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { getCoastDate } from '../../../functions/domain/coastTime';
 import { AttendanceCard } from '../checkIn/AttendanceCard';
@@ -11,6 +11,23 @@ import { SessionFigures } from './SessionFigures';
 import { SessionGroup } from './SessionGroup';
 import { getSessionTotals } from './sessionTotals';
 import { SetupChecklist } from './SetupChecklist';
+
+/** A rejected provider with bookings gets a banner, because the checklist would push their riders off the screen. */
+function SetupStatus({ dashboard: { provider, hasSchedule, setupSteps } }) {
+  const navigation = useNavigation();
+  const { t } = useLocalization();
+  if (hasSchedule && provider.verificationStatus === 'rejected') {
+    return (
+      <Banner
+        tone="danger"
+        title={t('dashboard.rejectedWithBookings')}
+        message={provider.rejectionReason}
+        action={{ label: t('dashboard.setup.documents.title'), onPress: () => navigation.navigate('Verification') }}
+      />
+    );
+  }
+  return setupSteps ? <SetupChecklist steps={setupSteps} rejectionReason={provider.rejectionReason} /> : null;
+}
 
 function TodaySessions({ sessions, now }) {
   const { t } = useLocalization();
@@ -32,11 +49,11 @@ function TodaySessions({ sessions, now }) {
   );
 }
 
-/** Everything between the hero and the list of coming days. `errorBanner` takes the place of missing decisions. */
+/** Everything between the hero and the list of coming days. */
 export function DashboardSections({ dashboard, now, errorBanner }) {
   const navigation = useNavigation();
   const { t } = useLocalization();
-  const { provider, hasSchedule, setupSteps, requests, unscannedBookings, todaySessions } = dashboard;
+  const { provider, hasSchedule, requests, unscannedBookings, todaySessions } = dashboard;
   const openBooking = (bookingId) => navigation.navigate('BookingDetail', { bookingId });
 
   return (
@@ -49,7 +66,7 @@ export function DashboardSections({ dashboard, now, errorBanner }) {
           <QuickActions today={getCoastDate(now)} />
         </>
       ) : null}
-      {setupSteps ? <SetupChecklist steps={setupSteps} rejectionReason={provider.rejectionReason} /> : null}
+      <SetupStatus dashboard={dashboard} />
       {errorBanner}
       {requests.map((request) => (
         <RescheduleRequestCard key={request.id} request={request} onPress={() => openBooking(request.bookingId)} />

@@ -1,7 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useState } from 'react';
 
-import { Banner } from '../../../components';
+import { Banner, Text } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { getFirstName } from '../../../functions/domain/normalization';
 import { useNow } from '../../../hooks/useNow';
