@@ -1,4 +1,4 @@
-import { FieldMessage, IconButton, Row, Text } from '../../components';
+import { FieldMessage, IconButton, Row, Stack, Text } from '../../components';
 import { useLocalization } from '../../context/LocalizationContext';
 import { MAX_LONG_TEXT_LENGTH } from '../../functions/domain/limits';
 import { messageSchema } from '../../functions/domain/schemas/messages';
@@ -9,13 +9,18 @@ import { QuickReplies } from './QuickReplies';
 
 const COUNTER_MIN_LENGTH = MAX_LONG_TEXT_LENGTH - 200;
 
-function LengthCounter({ length }) {
+function LengthStatus({ length, error }) {
   const { formatNumber } = useLocalization();
   if (length < COUNTER_MIN_LENGTH) return null;
   return (
-    <Text variant="caption" color={length > MAX_LONG_TEXT_LENGTH ? 'danger' : 'textMuted'}>
-      {`${formatNumber(length)}/${formatNumber(MAX_LONG_TEXT_LENGTH)}`}
-    </Text>
+    <Row gap="sm">
+      <Stack flex={1}>
+        <FieldMessage error={error} />
+      </Stack>
+      <Text variant="caption" color={length > MAX_LONG_TEXT_LENGTH ? 'danger' : 'textMuted'}>
+        {`${formatNumber(length)}/${formatNumber(MAX_LONG_TEXT_LENGTH)}`}
+      </Text>
+    </Row>
   );
 }
 
@@ -36,12 +41,8 @@ export function Composer({ recipientName, hasUnsentMessage, onSend }) {
 
   return (
     <>
-      {hasDraft ? (
-        <FieldMessage error={error} />
-      ) : (
-        <QuickReplies disabled={Boolean(disabledReason)} onSelect={onChangeText} />
-      )}
-      <LengthCounter length={draft.length} />
+      {hasDraft ? null : <QuickReplies disabled={Boolean(disabledReason)} onSelect={onChangeText} />}
+      <LengthStatus length={draft.length} error={error} />
       <Row gap="sm" align="end">
         <MessageInput
           value={draft}

@@ -1,37 +1,32 @@
 import { useState } from 'react';
 
-import { Button, EmptyState, FieldMessage, Sheet } from '../../components';
+import { Button, EmptyState, FieldMessage } from '../../components';
 import { useLocalization } from '../../context/LocalizationContext';
 import { useServices } from '../../context/ServicesContext';
 import { createReportSchema } from '../../functions/domain/schemas/reports';
 import { useForm } from '../../hooks/useForm';
 import { ActionButton } from '../shared/ActionButton';
-import { DiscardChangesSheet } from '../shared/DiscardChangesSheet';
+import { FormSheet } from '../shared/FormSheet';
 import { ReportFields } from './ReportFields';
 
-/** The confirmation reuses the form's Sheet, because iOS cannot present a modal while another is being dismissed. */
+/** The confirmation reuses the form's sheet, because iOS cannot present a modal while another is being dismissed. */
 export function ReportSheet({ targetType, targetId, onClose }) {
   const { api } = useServices();
   const { t } = useLocalization();
-  const [step, setStep] = useState('form');
+  const [isSent, setIsSent] = useState(false);
   const form = useForm({
     schema: createReportSchema,
     initialValues: { targetType, targetId, category: '', details: '' },
     async onSubmit(report) {
       await api.callFunction('createReport', report);
-      setStep('sent');
+      form.resetForm();
+      setIsSent(true);
     },
   });
 
-  function requestClose() {
-    if (form.submission.isRunning) return;
-    if (form.values.details.trim()) setStep('discard');
-    else onClose();
-  }
-
-  if (step === 'sent') {
+  if (isSent) {
     return (
-      <Sheet onClose={onClose} footer={<Button label={t('common.done')} onPress={onClose} />}>
+      <FormSheet form={form} onClose={onClose} footer={<Button label={t('common.done')} onPress={onClose} />}>
         <EmptyState
           isCompact
           icon="shield-checkmark-outline"
@@ -39,14 +34,15 @@ export function ReportSheet({ targetType, targetId, onClose }) {
           title={t('reports.sent.title')}
           message={t('reports.sent.message')}
         />
-      </Sheet>
+      </FormSheet>
     );
   }
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t(`reports.titles.${targetType}`)}
       subtitle={t('reports.subtitle')}
-      onClose={requestClose}
+      onClose={onClose}
       footer={
         <>
           <FieldMessage error={form.getFieldError('category') && t('reports.categoryRequired')} />
@@ -55,7 +51,6 @@ export function ReportSheet({ targetType, targetId, onClose }) {
       }
     >
       <ReportFields form={form} />
-      <DiscardChangesSheet isVisible={step === 'discard'} onConfirm={onClose} onClose={() => setStep('form')} />
-    </Sheet>
+    </FormSheet>
   );
 }
