@@ -33,7 +33,7 @@ function TodaySessions({ sessions, now }) {
   const { t } = useLocalization();
   return (
     <>
-      <SectionHeader title={t('dashboard.today')} />
+      <SectionHeader title={t('common.today')} />
       {sessions.length > 0 ? (
         <SessionGroup sessions={sessions} now={now} />
       ) : (

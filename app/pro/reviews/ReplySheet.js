@@ -1,18 +1,15 @@
-import { useState } from 'react';
-
-import { Sheet, Text, TextField } from '../../../components';
+import { Text, TextField } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useServices } from '../../../context/ServicesContext';
 import { MAX_REVIEW_LENGTH } from '../../../functions/domain/limits';
 import { replyToReviewSchema } from '../../../functions/domain/schemas/reviews';
 import { useForm } from '../../../hooks/useForm';
 import { ActionButton } from '../../shared/ActionButton';
-import { DiscardChangesSheet } from '../../shared/DiscardChangesSheet';
+import { FormSheet } from '../../shared/FormSheet';
 
 export function ReplySheet({ review, onClose }) {
   const { api } = useServices();
   const { t } = useLocalization();
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const form = useForm({
     schema: replyToReviewSchema,
     initialValues: { reviewId: review.id, text: '' },
@@ -22,19 +19,14 @@ export function ReplySheet({ review, onClose }) {
     },
   });
 
-  function requestClose() {
-    if (form.submission.isRunning) return;
-    if (form.isDirty) setIsDiscardOpen(true);
-    else onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t('dashboard.reviews.replyTitle', { name: review.riderFirstName ?? t('common.deletedUser') })}
       footer={
         <ActionButton action={form.submission} label={t('dashboard.reviews.publish')} onPress={form.submitForm} />
       }
-      onClose={requestClose}
+      onClose={onClose}
     >
       {review.text ? (
         <Text isUserText variant="label" color="textMuted" numberOfLines={3}>
@@ -48,7 +40,6 @@ export function ReplySheet({ review, onClose }) {
         characterLimit={MAX_REVIEW_LENGTH}
         {...form.getTextFieldProps('text')}
       />
-      <DiscardChangesSheet isVisible={isDiscardOpen} onConfirm={onClose} onClose={() => setIsDiscardOpen(false)} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -9,7 +9,7 @@ import { MAX_DAYS_AHEAD } from '../../../functions/domain/limits';
 export function DayField({ date, today, onChange }) {
   const { t, formatLongDate } = useLocalization();
   const [openMonth, setOpenMonth] = useState(null);
-  const relativeLabels = { [today]: t('dashboard.today'), [addDaysToDate(today, 1)]: t('dashboard.tomorrow') };
+  const relativeLabels = { [today]: t('common.today'), [addDaysToDate(today, 1)]: t('dashboard.tomorrow') };
 
   function selectDate(nextDate) {
     setOpenMonth(null);

@@ -65,3 +65,14 @@ test.each([
   await renderReviews([buildReview({ reply, repliedAt: NOW })]);
   expect(screen.queryByLabelText('Reply')).toBeNull();
 });
+
+test('reports a review', async () => {
+  const { api } = await renderReviews([buildReview()]);
+  await pressControl('Report this review');
+  await pressControl('Offensive content', 'radio');
+  await pressControl('Send report');
+  expect(api.callFunction).toHaveBeenCalledWith(
+    'createReport',
+    expect.objectContaining({ targetType: 'review', targetId: 'booking-1' }),
+  );
+});
