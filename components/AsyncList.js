@@ -10,7 +10,8 @@ import { useStatusBarBackdrop } from './useStatusBarBackdrop';
 /**
  * A padded, virtualized list of `state.data`, or of `items` derived from it. `header` shows in every state and `footer`
  * once the data is ready. Other props, such as `renderItem`, go to the FlatList, which keys rows by `key` or `id`.
- * `isEdgeToEdge` drops the padding, for a list whose `header` is a HeroHeader.
+ * `isEdgeToEdge` drops the padding, for a list whose `header` is a HeroHeader. `isCompact` shrinks the error state, for
+ * a list below a tall `header`.
  */
 export function AsyncList({
   state,
@@ -20,6 +21,7 @@ export function AsyncList({
   header,
   footer,
   isEdgeToEdge,
+  isCompact,
   contentContainerStyle,
   ...listProps
 }) {
@@ -48,7 +50,7 @@ export function AsyncList({
         ListHeaderComponent={header}
         ListEmptyComponent={
           <View style={styles.placeholder}>
-            <AsyncContent state={state} skeleton={skeleton}>
+            <AsyncContent state={state} skeleton={skeleton} isCompact={isCompact}>
               {() => empty}
             </AsyncContent>
           </View>

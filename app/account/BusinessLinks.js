@@ -20,7 +20,7 @@ export function BusinessLinks() {
       <ListRow
         icon="shield-checkmark-outline"
         title={t('account.verification')}
-        value={provider && t(`catalog.verificationStatuses.${provider.verificationStatus}`)}
+        subtitle={provider && t(`catalog.verificationStatuses.${provider.verificationStatus}`)}
         onPress={() => navigate('Verification')}
       />
       <ListRow icon="time-outline" title={t('account.sessionHistory')} onPress={() => navigate('SessionHistory')} />

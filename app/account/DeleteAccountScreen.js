@@ -30,6 +30,7 @@ function DeletionWithBookings({ header }) {
       }
     >
       <AsyncList
+        isCompact
         state={bookingsQuery}
         items={cancellations}
         renderItem={({ item }) => <CancellationCard booking={item.booking} refundEgp={item.refundEgp} />}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Avatar, Badge, Card, Icon, Row, Skeleton, Stack, Text } from '../../components';
+import { Avatar, Badge, Card, Icon, Row, Skeleton, SkeletonGroup, Stack, Text } from '../../components';
 import { RADII } from '../../constants/theme';
 import { useAuth } from '../../context/AuthContext';
 import { useLocalization } from '../../context/LocalizationContext';
@@ -26,7 +26,9 @@ export function IdentityCard() {
               {user.name}
             </Text>
           ) : (
-            <Skeleton width="60%" height={26} />
+            <SkeletonGroup>
+              <Skeleton width="60%" height={26} />
+            </SkeletonGroup>
           )}
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {email}

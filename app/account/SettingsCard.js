@@ -29,13 +29,13 @@ export function SettingsCard() {
         <ListRow
           icon="language-outline"
           title={t('account.language')}
-          value={LANGUAGE_ENDONYMS[locale]}
+          subtitle={LANGUAGE_ENDONYMS[locale]}
           onPress={() => setOpenSheetName('language')}
         />
         <ListRow
           icon={APPEARANCE_ICONS[appearance]}
           title={t('account.appearance')}
-          value={t(`account.appearances.${appearance}`)}
+          subtitle={t(`account.appearances.${appearance}`)}
           onPress={() => setOpenSheetName('appearance')}
         />
         {role === 'rider' ? (

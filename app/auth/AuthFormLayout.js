@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { Logo, Stack, Text } from '../../components';
+import { FieldMessage, Logo, Stack, Text } from '../../components';
 import { SPACING } from '../../constants/theme';
+import { useLocalization } from '../../context/LocalizationContext';
 import { ActionButton } from '../shared/ActionButton';
 import { AppScreen } from '../shared/AppScreen';
 import { BackHeader } from '../shared/BackHeader';
@@ -14,10 +15,16 @@ export function AuthFormLayout({
   submitLabel,
   children,
 }) {
+  const { t } = useLocalization();
   return (
     <AppScreen
       header={header}
-      footer={<ActionButton action={form.submission} label={submitLabel} onPress={form.submitForm} />}
+      footer={
+        <>
+          <FieldMessage error={form.hasSubmittedErrors ? t('auth.hasErrors') : null} />
+          <ActionButton action={form.submission} label={submitLabel} onPress={form.submitForm} />
+        </>
+      }
       contentStyle={styles.content}
     >
       <Stack gap="xs" style={styles.titles}>

@@ -1,24 +1,23 @@
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Cover, IconButton, Logo, Row, Stack, Text } from '../../components';
-import { RADII, SPACING } from '../../constants/theme';
+import { SCENES } from '../../constants/scenes';
+import { SPACING } from '../../constants/theme';
 import { useLocalization } from '../../context/LocalizationContext';
 
+const SCENE_SPOT_CODE = 'dahab';
 const MAX_COMPACT_WINDOW_HEIGHT = 700;
 
-/** Takes the height that the buttons below it leave. */
+/** The text sits on an extension of the sky's darkest colour, so it keeps its contrast at any length without a scrim. */
 export function WelcomeHero({ onClose }) {
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
-  const [textHeight, setTextHeight] = useState(0);
-  const paddingTop = insets.top + (isCompact ? SPACING.sm : SPACING.xxl);
 
   return (
-    <Cover spotCode="dahab" scrimHeight={paddingTop + textHeight} style={[styles.cover, { paddingTop }]}>
-      <Stack gap={isCompact ? 'sm' : 'xl'} onLayout={({ nativeEvent }) => setTextHeight(nativeEvent.layout.height)}>
+    <View style={[styles.hero, { paddingTop: insets.top + (isCompact ? SPACING.sm : SPACING.xl) }]}>
+      <Stack gap={isCompact ? 'sm' : 'lg'} style={styles.text}>
         <Row gap="md">
           <Logo />
           <Text variant="title" color="onImage" style={styles.appName}>
@@ -26,20 +25,23 @@ export function WelcomeHero({ onClose }) {
           </Text>
           {onClose ? <IconButton variant="onImage" icon="close" label={t('common.close')} onPress={onClose} /> : null}
         </Row>
-        <Stack gap="sm">
-          <Text role="heading" variant={isCompact ? 'title' : 'display'} color="onImage">
+        <Stack gap={isCompact ? 'xs' : 'sm'}>
+          <Text role="heading" variant={isCompact ? 'heading' : 'display'} color="onImage">
             {t('auth.welcome.title')}
           </Text>
-          <Text variant="subheading" weight="regular" color="onImage">
+          <Text variant={isCompact ? 'label' : 'subheading'} weight="regular" color="onImage">
             {t('auth.welcome.subtitle')}
           </Text>
         </Stack>
       </Stack>
-    </Cover>
+      <Cover spotCode={SCENE_SPOT_CODE} style={styles.scene} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { flexGrow: 1, paddingHorizontal: SPACING.xl, paddingBottom: RADII.sheet + SPACING.lg },
+  hero: { flexGrow: 1, backgroundColor: SCENES[SCENE_SPOT_CODE].sky[0] },
+  text: { zIndex: 1, paddingHorizontal: SPACING.xl },
   appName: { flex: 1, fontSize: 24 },
+  scene: { flexGrow: 1, minHeight: 120, marginTop: -SPACING.md },
 });
