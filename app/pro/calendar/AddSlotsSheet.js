@@ -67,7 +67,7 @@ export function AddSlotsSheet({ provider, offers, initialDate, now, onDone, onCl
       <PlanningRangeField
         provider={provider}
         now={now}
-        hint={hasWeekdayField ? null : t('calendar.add.datesHint', { limit: MAX_DAYS_AHEAD })}
+        hint={t('calendar.add.datesHint', { limit: MAX_DAYS_AHEAD })}
         value={{ fromDate: values.fromDate, toDate: values.toDate }}
         onChange={(range) => form.setValues({ ...values, ...range })}
       />

@@ -30,17 +30,29 @@ export function Agenda({ provider, offers, date, now, lock, onSelectDate, onEdit
   const bookingParams = daySlots.some(({ booked }) => booked > 0) && { providerId: provider.id, date };
   const bookings = useQuery('listSeatOccupyingBookings', bookingParams, { cacheKey: `dayBookings/${date}` });
 
+  // A grid without its slots would look like an empty month, and would push the error out of view.
+  const hasFailed = slots.status === 'error' || slots.status === 'offline';
+
   const header = (
     <Stack gap="sm">
       {lock ? <Banner {...lock} /> : null}
-      <MonthCard provider={provider} slots={slots.data} today={today} selectedDate={date} onSelectDate={onSelectDate} />
-      <DayHeader
+      <MonthCard
         provider={provider}
-        date={date}
+        slots={slots.data}
         today={today}
-        daySlots={daySlots}
-        onEditAwayPeriod={onEditAwayPeriod}
+        selectedDate={date}
+        isCollapsed={hasFailed}
+        onSelectDate={onSelectDate}
       />
+      {hasFailed ? null : (
+        <DayHeader
+          provider={provider}
+          date={date}
+          today={today}
+          daySlots={daySlots}
+          onEditAwayPeriod={onEditAwayPeriod}
+        />
+      )}
       {bookings.error ? (
         <Banner
           tone="danger"

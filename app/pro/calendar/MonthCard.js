@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card, MonthCalendar, Row, Text } from '../../../components';
+import { Card, MonthCalendar, MonthSwitcher, Row, Text } from '../../../components';
 import { RADII, SPACING } from '../../../constants/theme';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useTheme } from '../../../context/ThemeContext';
@@ -39,11 +39,12 @@ function Legend() {
   );
 }
 
-/** Shows the month of `selectedDate`, so paging selects a date in the new month. */
-export function MonthCard({ provider, slots, today, selectedDate, onSelectDate }) {
+/** Shows the month of `selectedDate`, so paging selects a date in the new month. `isCollapsed` hides the grid. */
+export function MonthCard({ provider, slots, today, selectedDate, isCollapsed, onSelectDate }) {
   const { t, formatList } = useLocalization();
   const month = getMonth(selectedDate);
   const { fromDate, toDate } = getMonthRange(month);
+  const maxDate = addDaysToDate(today, MAX_DAYS_AHEAD);
 
   function getMark(date) {
     const daySlots = slots.filter((slot) => slot.date === date);
@@ -61,13 +62,21 @@ export function MonthCard({ provider, slots, today, selectedDate, onSelectDate }
     onSelectDate(nextMonth === getMonth(today) ? today : getMonthRange(nextMonth).fromDate);
   }
 
+  if (isCollapsed) {
+    return (
+      <Card padding="xs">
+        <MonthSwitcher month={month} maxDate={maxDate} onMonthChange={selectMonth} />
+      </Card>
+    );
+  }
+
   return (
     <Card padding="xs">
       <MonthCalendar
         month={month}
         onMonthChange={selectMonth}
         today={today}
-        maxDate={addDaysToDate(today, MAX_DAYS_AHEAD)}
+        maxDate={maxDate}
         marks={Object.fromEntries(listDates(fromDate, toDate).map((date) => [date, getMark(date)]))}
         selectedDate={selectedDate}
         onSelectDate={onSelectDate}

@@ -1,4 +1,5 @@
-import { AsyncContent, EmptyState } from '../../../components';
+import { AsyncContent, EmptyState, Skeleton, SkeletonGroup } from '../../../components';
+import { RADII } from '../../../constants/theme';
 import { useAuth } from '../../../context/AuthContext';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { combineQueries } from '../../../hooks/combineQueries';
@@ -6,6 +7,16 @@ import { useQuery } from '../../../hooks/useQuery';
 import { AppScreen } from '../../shared/AppScreen';
 import { BackHeader } from '../../shared/BackHeader';
 import { OfferForm } from './OfferForm';
+
+function FormSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={60} radius={RADII.field} />
+      <Skeleton height={132} radius={RADII.field} />
+      <Skeleton height={300} radius={RADII.card} />
+    </SkeletonGroup>
+  );
+}
 
 export function OfferEditorScreen({ navigation, route }) {
   const { offerId, sourceOfferId } = route.params ?? {};
@@ -25,7 +36,7 @@ export function OfferEditorScreen({ navigation, route }) {
   }
   return (
     <AppScreen header={header}>
-      <AsyncContent state={state}>
+      <AsyncContent state={state} skeleton={<FormSkeleton />}>
         {() => (
           <EmptyState
             icon="pricetags-outline"

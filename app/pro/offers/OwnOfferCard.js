@@ -38,8 +38,8 @@ export const OwnOfferCard = memo(function OwnOfferCard({ offer, onOpenMenu }) {
             <Text variant="caption" color="textMuted">
               {formatDetails([
                 t(`catalog.spots.${offer.spotCode}`),
-                t(`catalog.levels.${offer.level}`),
                 formatDuration(offer.durationMin),
+                t(`catalog.levels.${offer.level}`),
               ])}
             </Text>
             <Row gap="xs" align="baseline" isWrapping>

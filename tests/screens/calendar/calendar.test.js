@@ -25,6 +25,15 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('can page back from a month that is unavailable offline', async () => {
+  const listSlots = ({ fromDate }) => (fromDate === '2027-03-01' ? [] : undefined);
+  await renderCalendar({ isOffline: true, queries: { listSlots } });
+  await pressControl('Next month');
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+  await pressControl('Previous month');
+  expect(screen.getByText('No sessions on this day')).toBeOnTheScreen();
+});
+
 test('disables adding sessions while offline', async () => {
   await renderCalendar({ isOffline: true });
   expect(screen.getByLabelText('Add sessions')).toBeDisabled();
