@@ -10,7 +10,7 @@ export function CountBadge({ count, style }) {
   const { colors } = useTheme();
   if (!count) return null;
   return (
-    <View style={[styles.badge, { backgroundColor: colors.primary }, style]}>
+    <View style={[styles.badge, { backgroundColor: colors.primary, outlineColor: colors.surface }, style]}>
       <Text variant="small" color="onPrimary" align="center" maxFontSizeMultiplier={1.3}>
         {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </Text>
@@ -19,5 +19,12 @@ export function CountBadge({ count, style }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 20, paddingHorizontal: 5, paddingVertical: 2, borderRadius: RADII.pill },
+  badge: {
+    minWidth: 20,
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    borderRadius: RADII.pill,
+    outlineWidth: 2,
+    outlineStyle: 'solid',
+  },
 });

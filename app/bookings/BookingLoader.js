@@ -21,7 +21,7 @@ function BookingSkeleton() {
   );
 }
 
-function BookingFallback({ query }) {
+function BookingFallback({ query, skeleton }) {
   const navigation = useNavigation();
   const { role } = useAuth();
   const { t } = useLocalization();
@@ -31,7 +31,7 @@ function BookingFallback({ query }) {
       <SignInPrompt icon="ticket-outline" title={t('bookings.guest.title')} message={t('bookings.guest.message')} />
     );
   }
-  if (query.error?.reason !== 'not_allowed') return <AsyncContent state={query} skeleton={<BookingSkeleton />} />;
+  if (query.error?.reason !== 'not_allowed') return <AsyncContent state={query} skeleton={skeleton} />;
   return (
     <EmptyState
       icon="lock-closed-outline"
@@ -44,13 +44,13 @@ function BookingFallback({ query }) {
 }
 
 /** Renders the screen `children(booking)`, or a screen named `title` that tells why there is no booking to show. */
-export function BookingLoader({ bookingId, title, children }) {
+export function BookingLoader({ bookingId, title, skeleton = <BookingSkeleton />, children }) {
   const query = useBooking(bookingId);
   if (query.status === 'ready') return children(query.data);
 
   return (
     <AppScreen header={<BackHeader title={title} />}>
-      <BookingFallback query={query} />
+      <BookingFallback query={query} skeleton={skeleton} />
     </AppScreen>
   );
 }

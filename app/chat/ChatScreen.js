@@ -11,6 +11,7 @@ import { ClosedBanner } from './ClosedBanner';
 import { Composer } from './Composer';
 import { getClosedReason } from './getClosedReason';
 import { MessageList } from './MessageList';
+import { MessageSkeleton } from './MessageSkeleton';
 import { useCounterpart } from './useCounterpart';
 import { useMarkThreadRead } from './useMarkThreadRead';
 import { useOutbox } from './useOutbox';
@@ -73,7 +74,7 @@ function BookingChat({ booking }) {
 export function ChatScreen({ route }) {
   const { t } = useLocalization();
   return (
-    <BookingLoader bookingId={route.params.bookingId} title={t('chat.title')}>
+    <BookingLoader bookingId={route.params.bookingId} title={t('chat.title')} skeleton={<MessageSkeleton />}>
       {(booking) => <BookingChat booking={booking} />}
     </BookingLoader>
   );

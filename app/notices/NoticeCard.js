@@ -17,7 +17,7 @@ export const NoticeCard = memo(function NoticeCard({ notice, timeLabel, onOpen }
         <IconTile {...NOTICE_ICONS[notice.kind]} />
         <Stack flex={1} gap="xs">
           <Row gap="sm">
-            <Text variant="subheading" weight={notice.read ? 'regular' : 'semibold'} style={styles.title}>
+            <Text variant="subheading" weight={notice.read ? 'medium' : 'semibold'} style={styles.title}>
               {title}
             </Text>
             {notice.read ? null : <Icon name="ellipse" size={12} color="primary" />}

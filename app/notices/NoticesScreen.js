@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { AsyncList, Banner, Header, TextLink } from '../../components';
+import { AsyncList, Banner, Header, IconButton } from '../../components';
 import { SPACING } from '../../constants/theme';
 import { useAuth } from '../../context/AuthContext';
 import { useLocalization } from '../../context/LocalizationContext';
@@ -22,8 +22,10 @@ function NoticesHeader({ markAllAction }) {
   const { t } = useLocalization();
   const unreadCount = useUnreadNoticeCount();
   const title = t('common.tabs.notices');
-  const markAllLink = unreadCount ? (
-    <TextLink
+  const markAllButton = unreadCount ? (
+    <IconButton
+      variant="soft"
+      icon="checkmark-done"
       label={t('notices.markAllRead')}
       disabled={markAllAction.isRunning || Boolean(markAllAction.disabledReason)}
       accessibilityHint={markAllAction.disabledReason}
@@ -31,8 +33,8 @@ function NoticesHeader({ markAllAction }) {
     />
   ) : null;
 
-  if (role === 'pro') return <BackHeader title={title} trailing={markAllLink} />;
-  return <Header isLarge title={title} trailing={markAllLink} />;
+  if (role === 'pro') return <BackHeader title={title} trailing={markAllButton} />;
+  return <Header isLarge title={title} trailing={markAllButton} />;
 }
 
 function NoticeList() {

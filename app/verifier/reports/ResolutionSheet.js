@@ -18,7 +18,7 @@ export function ResolutionSheet({ report: { id, content }, resolution, onClose, 
       onClose();
     },
   });
-  const amount = resolution === 'refund_deposit' ? formatMoney(content.depositEgp - content.refundEgp) : null;
+  const amount = resolution === 'refund_deposit' ? formatMoney(content.depositEgp) : null;
 
   return (
     <ActionConfirmationSheet

@@ -10,7 +10,7 @@ const REPORT_CONTENTS = {
     start: '2027-03-08T08:00:00.000Z',
     status: 'no_show',
     depositEgp: 1200,
-    refundEgp: 200,
+    refundEgp: 0,
   },
 };
 
