@@ -21,15 +21,22 @@ const config = {
 };
 
 /** Returns the app's `services` for the emulators at `host`, and the `firebase` instances behind them. */
-export function createEmulatorServices({ host, device, persistence }) {
-  const firebase = initializeFirebase({ options: { projectId: PROJECT_ID, apiKey: 'emulator' }, persistence });
-  connectAuthEmulator(firebase.auth, `http://${host}:${EMULATOR_PORTS.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(firebase.db, host, EMULATOR_PORTS.firestore);
+export function createEmulatorServices({
+  host,
+  ports = EMULATOR_PORTS,
+  projectId = PROJECT_ID,
+  socialSignIn = emulatorSocialSignIn,
+  device,
+  persistence,
+}) {
+  const firebase = initializeFirebase({ options: { projectId, apiKey: 'emulator' }, persistence });
+  connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firebase.db, host, ports.firestore);
 
   const api = createApi({
     firebase,
-    functionsUrl: getFunctionsUrl(host),
-    socialSignIn: emulatorSocialSignIn,
+    functionsUrl: getFunctionsUrl(host, ports.functions),
+    socialSignIn,
     uploadFile: device.uploadFile,
   });
   return { firebase, services: { api, device, config, clock: { getNow: () => new Date() } } };

@@ -4,7 +4,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 
 import { createDevDependencies } from '../../dev/functions/createDevDependencies.js';
 import { createFunctions } from '../../functions/createFunctions.js';
-import { readDocument, readDocuments } from '../../functions/runtime/documents.js';
+import { createDocumentAccess } from './createDocumentAccess.js';
 
 /**
  * Runs the functions in this process, with the fakes, against an empty emulator project of their own. Triggers do not
@@ -19,20 +19,10 @@ export function createBackend() {
 
   return {
     ...dependencies,
+    ...createDocumentAccess(db),
     projectId,
     functions,
     runJob: (name) => functions[name].run({}),
-    readDocument: (path) => readDocument(db.doc(path)),
-
-    listDocuments(collectionName, expectedFields = {}) {
-      const filterQuery = (query, [name, value]) => query.where(name, '==', value);
-      return readDocuments(Object.entries(expectedFields).reduce(filterQuery, db.collection(collectionName)));
-    },
-
-    async writeDocument(collectionName, { id, ...fields }) {
-      await db.collection(collectionName).doc(id).set(fields);
-      return { id, ...fields };
-    },
 
     async dispose() {
       await db.terminate();

@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+
+import { EMULATOR_PORTS, LOOPBACK_HOST } from '../../../dev/emulators';
+
+/**
+ * Opens loopback `ports` that accept connections and answer nothing, until `forwardTraffic` connects them to the
+ * emulators. A forwarded connection is never cut: the Firestore emulator fails later writes over its stale listeners.
+ */
+export async function openSilentPorts() {
+  const servers = [];
+  const silentSockets = [];
+  const ports = {};
+  let isForwarding = false;
+
+  function handleConnection(socket, emulatorPort) {
+    socket.unref().on('error', () => socket.destroy());
+    if (isForwarding) pipeline(socket, connect(emulatorPort, LOOPBACK_HOST).unref(), socket, () => socket.destroy());
+    else silentSockets.push(socket);
+  }
+
+  function destroySilentSockets() {
+    silentSockets.forEach((socket) => socket.destroy());
+  }
+
+  for (const [name, emulatorPort] of Object.entries(EMULATOR_PORTS)) {
+    const server = createServer((socket) => handleConnection(socket, emulatorPort));
+    await once(server.listen(0, LOOPBACK_HOST), 'listening');
+    servers.push(server);
+    ports[name] = server.address().port;
+  }
+
+  return {
+    ports,
+
+    forwardTraffic() {
+      isForwarding = true;
+      destroySilentSockets();
+    },
+
+    closePorts() {
+      servers.forEach((server) => server.close());
+      destroySilentSockets();
+    },
+  };
+}
+
+/** Returns loopback ports, in the shape of EMULATOR_PORTS, that refuse connections. */
+export async function getClosedPorts() {
+  const { ports, closePorts } = await openSilentPorts();
+  closePorts();
+  return ports;
+}
