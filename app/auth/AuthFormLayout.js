@@ -25,7 +25,6 @@ export function AuthFormLayout({
           <ActionButton action={form.submission} label={submitLabel} onPress={form.submitForm} />
         </>
       }
-      contentStyle={styles.content}
     >
       <Stack gap="xs" style={styles.titles}>
         <Text role="heading" variant="title">
@@ -39,6 +38,5 @@ export function AuthFormLayout({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0 },
   titles: { marginBottom: SPACING.xs },
 });

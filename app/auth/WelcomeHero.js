@@ -35,6 +35,7 @@ export function WelcomeHero({ onClose }) {
         </Stack>
       </Stack>
       <Cover spotCode={SCENE_SPOT_CODE} style={styles.scene} />
+      <View style={styles.seaExtension} />
     </View>
   );
 }
@@ -43,5 +44,7 @@ const styles = StyleSheet.create({
   hero: { flexGrow: 1, backgroundColor: SCENES[SCENE_SPOT_CODE].sky[0] },
   text: { zIndex: 1, paddingHorizontal: SPACING.xl },
   appName: { flex: 1, fontSize: 24 },
-  scene: { flexGrow: 1, minHeight: 120, marginTop: -SPACING.md },
+  scene: { flexGrow: 1, minHeight: 88 },
+  // Keeps the panel that overlaps the hero from covering the kiter.
+  seaExtension: { height: SPACING.lg, marginTop: -1, backgroundColor: SCENES[SCENE_SPOT_CODE].sea.at(-1) },
 });

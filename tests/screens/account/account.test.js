@@ -58,6 +58,17 @@ describe('account', () => {
     expect(api.signOut).toHaveBeenCalledTimes(1);
   });
 
+  test('unregisters the push token before it signs out', async () => {
+    const { api, device } = await renderScreen(AccountScreen);
+    device.push.register.mockResolvedValue({ token: 'token-1', platform: 'ios' });
+
+    await pressControl('Sign out');
+    await pressControl('Yes, sign out');
+
+    expect(api.callFunction.mock.calls).toMatchObject([['unregisterPushToken', { token: 'token-1' }]]);
+    expect(api.callFunction.mock.invocationCallOrder[0]).toBeLessThan(api.signOut.mock.invocationCallOrder[0]);
+  });
+
   test('disables the sign-out offline', async () => {
     await renderScreen(AccountScreen, { isOffline: true });
     await pressControl('Sign out');
