@@ -1,49 +1,19 @@
-import account from './en/account.json';
-import auth from './en/auth.json';
-import bookings from './en/bookings.json';
-import calendar from './en/calendar.json';
-import catalog from './en/catalog.json';
-import chat from './en/chat.json';
-import checkIn from './en/checkIn.json';
-import common from './en/common.json';
-import components from './en/components.json';
-import dashboard from './en/dashboard.json';
-import errors from './en/errors.json';
-import notices from './en/notices.json';
-import offers from './en/offers.json';
-import payment from './en/payment.json';
-import profile from './en/profile.json';
-import profileEditor from './en/profileEditor.json';
-import reports from './en/reports.json';
-import reviews from './en/reviews.json';
-import search from './en/search.json';
-import validation from './en/validation.json';
-import verification from './en/verification.json';
-import verifier from './en/verifier.json';
+// `require` defers building the texts of a language until it is selected.
+const MESSAGE_LOADERS = {
+  ar: () => require('./ar.json'),
+  cs: () => require('./cs.json'),
+  de: () => require('./de.json'),
+  en: () => require('./en.json'),
+  es: () => require('./es.json'),
+  fr: () => require('./fr.json'),
+  it: () => require('./it.json'),
+  nl: () => require('./nl.json'),
+  pl: () => require('./pl.json'),
+  pt: () => require('./pt.json'),
+  ru: () => require('./ru.json'),
+  tr: () => require('./tr.json'),
+};
 
-export function loadMessages() {
-  return {
-    account,
-    auth,
-    bookings,
-    calendar,
-    catalog,
-    chat,
-    checkIn,
-    common,
-    components,
-    dashboard,
-    errors,
-    notices,
-    offers,
-    payment,
-    profile,
-    profileEditor,
-    reports,
-    reviews,
-    search,
-    validation,
-    verification,
-    verifier,
-  };
+export function loadMessages(locale) {
+  return MESSAGE_LOADERS[locale]();
 }
