@@ -59,6 +59,7 @@ export function DashboardScreen() {
     <AppScreen isEdgeToEdge hasDarkTop isScrollable={false}>
       <AsyncList
         isEdgeToEdge
+        isCompact
         state={state}
         items={dashboard?.comingDays}
         header={<DashboardHero provider={dashboard?.provider} now={now} overlap={sections} />}

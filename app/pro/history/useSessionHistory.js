@@ -6,7 +6,7 @@ import { combineQueries } from '../../../hooks/combineQueries';
 import { useQuery } from '../../../hooks/useQuery';
 import { groupSessionsByDate } from '../dashboard/groupSessionsByDate';
 
-/** The list state of the days of `month` with sessions that have started, latest first, and the month's `summary`. */
+/** The list state of the started or checked-in sessions of `month` by day, latest first, and its `summary`. */
 export function useSessionHistory(month, now) {
   const { uid: providerId } = useAuth();
   const today = getCoastDate(now);
@@ -14,7 +14,7 @@ export function useSessionHistory(month, now) {
   const summary = useQuery('getMonthlySummary', { providerId, month });
   const sessions = useQuery('listPastSessions', { providerId, fromDate, toDate: toDate < today ? toDate : today });
   const { data: bookings, hasMore, loadMore } = sessions;
-  const days = groupSessionsByDate(bookings?.filter(({ start }) => start <= now) ?? []);
+  const days = groupSessionsByDate(bookings?.filter(({ start, checkedInAt }) => start <= now || checkedInAt) ?? []);
 
   // Today's later sessions can fill a whole page, and an empty list cannot be scrolled to request the next one.
   useEffect(() => {

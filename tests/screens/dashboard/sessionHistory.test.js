@@ -64,3 +64,8 @@ test('does not go past the current month', async () => {
   await renderHistory([]);
   expect(screen.getByLabelText('Next month')).toBeDisabled();
 });
+
+test('lists a session that was checked in before its start, as the summary counts it', async () => {
+  await renderHistory([{ ...AFTERNOON_BOOKING, status: 'checked_in', checkedInAt: SESSION_MORNING }]);
+  expect(screen.getByText('Omar • 1 rider')).toBeOnTheScreen();
+});
