@@ -17,11 +17,13 @@ const REASONS_BY_CODE = {
   unavailable: 'offline',
 };
 
+function getReason({ code, message, details }) {
+  // The Functions SDK gives a failed fetch the code of a server crash, and appends the HTTP status 0 to its message.
+  if (code === 'functions/internal' && message.endsWith('[0]')) return 'offline';
+  return details?.reason ?? REASONS_BY_CODE[code] ?? 'unknown';
+}
+
 export function convertFirebaseError(error) {
   if (error instanceof ServiceError) return error;
-  return new ServiceError(
-    error.details?.reason ?? REASONS_BY_CODE[error.code] ?? 'unknown',
-    error.message,
-    error.details,
-  );
+  return new ServiceError(getReason(error), error.message, error.details);
 }

@@ -4,6 +4,7 @@ import { SPOT_CODES } from '../../functions/domain/spots';
 import { ServiceError } from '../ServiceError';
 import { convertFirebaseError } from './convertFirebaseError';
 
+export const FIRST_SNAPSHOT_TIMEOUT_MS = 10_000;
 const REQUEST_TIMEOUT_MS = 15_000;
 const RECONNECT_TIMEOUT_MS = 3000;
 
@@ -16,7 +17,8 @@ export function createConnection(db) {
   }
 
   function subscribeToReachability(listener) {
-    let timer;
+    // Firestore reports nothing until Auth has reloaded the stored user, which a silent connection delays by a minute.
+    let timer = setTimeout(() => listener(false), FIRST_SNAPSHOT_TIMEOUT_MS);
     const probeReference = doc(db, 'spots', SPOT_CODES[0]);
     const unsubscribe = onSnapshot(probeReference, { includeMetadataChanges: true }, ({ metadata }) => {
       clearTimeout(timer);

@@ -2,9 +2,8 @@ import { collection, doc, endAt, limit, onSnapshot, query, startAfter } from 'fi
 
 import { parseSnapshot } from '../../functions/domain/snapshots';
 import { convertFirebaseError } from './convertFirebaseError';
+import { FIRST_SNAPSHOT_TIMEOUT_MS } from './createConnection';
 import { QUERIES } from './queries';
-
-const FIRST_SNAPSHOT_TIMEOUT_MS = 10_000;
 
 /**
  * Returns `subscribe(queryName, params, { onResult, onError })`, which listens to one of `QUERIES` and returns
