@@ -1,7 +1,7 @@
 import { array, number, object, string } from 'yup';
 
 import { getValidationIssues } from '../../../functions/domain/schemas/validationIssues.js';
-import validationMessages from '../../../locales/en/validation.json';
+import englishMessages from '../../../locales/en.json';
 import { listIssues } from '../support/listIssues.js';
 
 describe.each([
@@ -24,7 +24,7 @@ describe.each([
   });
 
   test('has a message', () => {
-    expect(validationMessages).toHaveProperty(code);
+    expect(englishMessages.validation).toHaveProperty(code);
   });
 });
 
