@@ -113,7 +113,7 @@ export const it = {
     },
     certificate_expiring: {
       title: 'Il tuo brevetto sta per scadere',
-      body: 'È valido fino al %{expiresOn}. Carica il rinnovo per mantenere la spunta blu.',
+      body: 'Scadenza: %{expiresOn}. Carica il rinnovo per mantenere la spunta blu.',
     },
     certificate_expired: {
       title: 'Il tuo brevetto è scaduto',
