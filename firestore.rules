@@ -258,8 +258,9 @@ service cloud.firestore {
       allow get: if isMissingWithCallerPrefix(threadId);
       allow read: if isCaller(resource.data.userId);
       allow update: if canWriteAs(resource.data.userId)
-        && changesOnly(['unreadCount'])
-        && isIntegerInRange(request.resource.data.unreadCount, 0, 0);
+        && changesOnly(['unreadCount', 'readUntil'])
+        && isIntegerInRange(request.resource.data.unreadCount, 0, 0)
+        && (request.resource.data.get('readUntil', null) == null || request.resource.data.readUntil is timestamp);
     }
 
     match /notices/{noticeId} {

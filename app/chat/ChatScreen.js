@@ -26,7 +26,8 @@ function BookingChat({ booking }) {
   const [sheet, setSheet] = useState(null);
   const reportMessage = useCallback((messageId) => setSheet({ name: 'reportMessage', messageId }), []);
   const closedReason = getClosedReason({ booking, counterpart, now });
-  useMarkThreadRead(booking.id);
+  const lastReceivedMessage = messages.data?.find(({ senderId }) => senderId === counterpart.id);
+  useMarkThreadRead(booking.id, lastReceivedMessage?.sentAt);
 
   function sendText(text) {
     outbox.sendText(text);
@@ -37,7 +38,7 @@ function BookingChat({ booking }) {
     <ChatHeader
       booking={booking}
       counterpart={counterpart}
-      lastReceivedMessageId={messages.data?.find(({ senderId }) => senderId === counterpart.id)?.id}
+      lastReceivedMessageId={lastReceivedMessage?.id}
       onOpenSheet={setSheet}
     />
   );

@@ -12,18 +12,23 @@ function subscribeToAppState(listener) {
   return () => subscription.remove();
 }
 
-/** Resets the unread count of the booking's thread while its screen is focused and the app is in the foreground. */
-export function useMarkThreadRead(bookingId) {
+/**
+ * Marks the booking's thread read while its screen is focused and the app is in the foreground. `lastReceivedAt` is
+ * the `sentAt` of the newest received message, if any.
+ */
+export function useMarkThreadRead(bookingId, lastReceivedAt) {
   const { api } = useServices();
   const { uid } = useAuth();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const isInForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
   const { data: thread } = useQuery('getChatThread', { userId: uid, bookingId });
-  const unreadThreadId = thread?.unreadCount ? thread.id : null;
+  const isUnread = thread && (thread.unreadCount > 0 || lastReceivedAt > (thread.readUntil ?? 0));
+  const unreadThreadId = isUnread ? thread.id : null;
 
   useEffect(() => {
+    if (!unreadThreadId || !isFocused || !isInForeground || !isOnline) return;
     // A failed write leaves the thread visibly unread, which needs no error message.
-    if (unreadThreadId && isFocused && isInForeground && isOnline) api.markThreadRead(unreadThreadId).catch(() => {});
-  }, [api, isFocused, isInForeground, isOnline, unreadThreadId]);
+    api.markThreadRead(unreadThreadId, lastReceivedAt).catch(() => {});
+  }, [api, isFocused, isInForeground, isOnline, lastReceivedAt, unreadThreadId]);
 }

@@ -2,7 +2,9 @@ import { sendPush } from '../notices/sendPush.js';
 import { readDocument, readDocuments } from '../runtime/documents.js';
 
 function getThreadChanges(thread, { id, senderId, text, sentAt }) {
-  const unreadCount = thread.unreadCount + (thread.userId === senderId ? 0 : 1);
+  // An open chat shows the message before this trigger runs, and records that in `readUntil`.
+  const isRead = thread.userId === senderId || sentAt <= (thread.readUntil ?? 0);
+  const unreadCount = thread.unreadCount + (isRead ? 0 : 1);
   const isNewest = !thread.lastMessage || sentAt >= thread.updatedAt;
   return isNewest ? { unreadCount, lastMessage: { id, senderId, text }, updatedAt: sentAt } : { unreadCount };
 }

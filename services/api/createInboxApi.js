@@ -43,7 +43,8 @@ export function createInboxApi({ auth, db, connection: { awaitRequest } }) {
 
   return {
     sendMessage,
-    markThreadRead: (threadId) => awaitRequest(updateDoc(doc(db, 'chatThreads', threadId), { unreadCount: 0 })),
+    markThreadRead: (threadId, readUntil = null) =>
+      awaitRequest(updateDoc(doc(db, 'chatThreads', threadId), { unreadCount: 0, readUntil })),
     markNoticeRead: (noticeId) => awaitRequest(updateDoc(doc(db, 'notices', noticeId), { read: true })),
     markAllNoticesRead,
   };

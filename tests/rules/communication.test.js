@@ -90,6 +90,16 @@ describe('chatThreads', () => {
 
     expect(await clients.rider.update('chatThreads/rider-1_booking-1', { unreadCount })).toBe(expected);
   });
+
+  test.each([
+    [new Date('2027-03-11T09:00:00Z'), 'allowed'],
+    [null, 'allowed'],
+    ['2027-03-11', 'denied'],
+  ])('setting readUntil to %p is %s', async (readUntil, expected) => {
+    await clients.server.set('chatThreads', DOCUMENTS.chatThreads);
+
+    expect(await clients.rider.update('chatThreads/rider-1_booking-1', { unreadCount: 0, readUntil })).toBe(expected);
+  });
 });
 
 describe('notices', () => {

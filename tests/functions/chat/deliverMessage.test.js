@@ -38,6 +38,17 @@ test('a message is unread for its recipient only', async () => {
   expect(await readThread(rider)).toMatchObject({ unreadCount: 0 });
 });
 
+test.each([
+  [0, LATER],
+  [1, EARLIER],
+])('unreadCount is %i if the recipient has read until %p before the trigger runs', async (unreadCount, readUntil) => {
+  await backend.db.doc(`chatThreads/${provider.id}_${booking.id}`).update({ readUntil });
+
+  await sendAsRider('Which kite size?', LATER);
+
+  expect(await readThread(provider)).toMatchObject({ unreadCount });
+});
+
 test("the recipient gets a push with the sender's name and the booking to open", async () => {
   await createDeliveredMessage(backend, { booking, sender: provider, text: 'A 9 m kite.' });
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { buildBooking, buildUser } from '../../support/builders';
+import { buildBooking, buildUser, NOW } from '../../support/builders';
 import { pressControl } from '../verification/pressControl';
 import { buildMessage, buildThread } from './fixtures';
 import { renderChat } from './renderChat';
@@ -61,12 +61,20 @@ describe('read marks', () => {
     AppState.currentState = initialAppState;
   });
 
-  test('marks the thread read when a message arrives', async () => {
-    const { api } = await renderChat();
+  test('marks the thread read when its unread count increases', async () => {
+    const { api } = await renderChat({ getChatThread: buildThread({ readUntil: NOW }) });
 
-    act(() => api.emitQueryResult('getChatThread', buildThread({ unreadCount: 1 })));
+    act(() => api.emitQueryResult('getChatThread', buildThread({ readUntil: NOW, unreadCount: 1 })));
 
-    expect(api.markThreadRead.mock.calls).toEqual([['rider-1_booking-1']]);
+    expect(api.markThreadRead.mock.calls).toEqual([['rider-1_booking-1', NOW]]);
+  });
+
+  test('marks a message read that the server has not counted yet', async () => {
+    const { api } = await renderChat({ listMessages: [], getChatThread: buildThread({ lastMessage: null }) });
+
+    act(() => api.emitQueryResult('listMessages', [buildMessage({ sentAt: NOW })]));
+
+    expect(api.markThreadRead.mock.calls).toEqual([['rider-1_booking-1', NOW]]);
   });
 
   test('leaves the thread unread while the app is in the background', async () => {
