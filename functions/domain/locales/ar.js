@@ -80,7 +80,7 @@ export const ar = {
       body: 'تقييم %{riderName} لحصتك: %{stars} من 5.',
     },
     provider_returned: {
-      title: 'عاد الحجز مع %{providerName}',
+      title: 'يمكنك الحجز مع %{providerName} من جديد',
       body: 'طلبت أن نخبرك. اطّلع على الأيام المتاحة واحجز حصة.',
     },
     provider_rejected: {
