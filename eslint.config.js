@@ -58,5 +58,5 @@ module.exports = defineConfig([
     files: ['**/*.config.js', '{benchmarks,dev,functions,scripts,tests}/**'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['tests/**'], languageOptions: { globals: globals.jest } },
+  { files: ['tests/**', 'benchmarks/**/*.bench.js'], languageOptions: { globals: globals.jest } },
 ]);

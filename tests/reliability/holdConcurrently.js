@@ -4,17 +4,17 @@ import { createRider } from '../support/factories.js';
 import { countOutcomes, runConcurrently } from './runConcurrently.js';
 
 /** One instance serializes the holds on a slot, so transactions overlap only across instances. */
-const INSTANCE_COUNT = 4;
+const DEFAULT_INSTANCE_COUNT = 4;
 
 /**
  * Creates a rider for each `{ offer, slot, riderOverrides }` of `targets`, and has all of them call `createHold` at
  * once. Returns the count of each outcome.
  */
-export async function holdConcurrently(backend, targets) {
-  const instances = Array.from({ length: INSTANCE_COUNT }, () => ({ ...backend, functions: createFunctions(backend) }));
+export async function holdConcurrently(backend, targets, instanceCount = DEFAULT_INSTANCE_COUNT) {
+  const instances = Array.from({ length: instanceCount }, () => ({ ...backend, functions: createFunctions(backend) }));
   const operations = await Promise.all(
     targets.map(async ({ offer, slot, riderOverrides }, index) => {
-      const rider = await createRider(instances[index % INSTANCE_COUNT], riderOverrides);
+      const rider = await createRider(instances[index % instanceCount], riderOverrides);
       return () => requestHold({ rider, offer, slot }, { requestId: 'request-1' });
     }),
   );
