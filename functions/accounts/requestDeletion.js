@@ -11,7 +11,7 @@ async function withdrawProvider(dependencies, transaction, providerId) {
 }
 
 /** Locks the account against writes. `processDeletions` cancels its bookings and erases its data. */
-export function requestDeletion(dependencies, input, { uid, role }) {
+export function requestDeletion(dependencies, _input, { uid, role }) {
   const { db, clock } = dependencies;
   return db.runTransaction(async (transaction) => {
     if (role === 'pro') await withdrawProvider(dependencies, transaction, uid);

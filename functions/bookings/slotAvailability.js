@@ -2,9 +2,8 @@ import { subMinutes } from 'date-fns/subMinutes';
 
 import { getFreeSeats, getSlotRefusalReason } from '../domain/availability.js';
 import { DURATION_MIN_RANGE } from '../domain/limits.js';
-import { readDocuments } from '../runtime/documents.js';
+import { readDocumentBatch, readDocuments } from '../runtime/documents.js';
 import { RefusalError } from '../runtime/RefusalError.js';
-import { readDocumentBatch } from './readDocumentBatch.js';
 
 /**
  * Returns everything that decides whether `slot` is open. Reading the slots that may overlap it inside `transaction`

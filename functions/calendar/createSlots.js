@@ -1,9 +1,8 @@
 import { getCoastDate } from '../domain/coastTime.js';
 import { MAX_SLOTS_PER_CALL } from '../domain/limits.js';
 import { expandSlotPattern } from '../domain/slotPattern.js';
-import { parseSnapshot } from '../domain/snapshots.js';
 import { refreshListings } from '../listings/refreshListings.js';
-import { requireDocument } from '../runtime/documents.js';
+import { readDocumentBatch, requireDocument } from '../runtime/documents.js';
 import { RefusalError } from '../runtime/RefusalError.js';
 import { buildSlots } from './buildSlots.js';
 import { assertCapacityWithinOffer, assertDateWithinHorizon } from './calendarLimits.js';
@@ -35,14 +34,15 @@ function expandWithinLimits({ pattern, provider, now }) {
 async function writeSlots({ db }, transaction, slots) {
   if (slots.length === 0) return [];
 
-  const snapshots = await transaction.getAll(...slots.map((slot) => db.doc(`slots/${slot.id}`)));
+  const references = slots.map((slot) => db.doc(`slots/${slot.id}`));
+  const storedSlots = await readDocumentBatch(references, transaction);
   const slotIds = [];
   for (const [index, { id, ...fields }] of slots.entries()) {
-    const storedSlot = parseSnapshot(snapshots[index]);
+    const storedSlot = storedSlots[index];
     if (storedSlot && !storedSlot.closedAt) continue;
 
     const booked = storedSlot?.booked ?? 0;
-    transaction.set(snapshots[index].ref, { ...fields, booked, capacity: Math.max(fields.capacity, booked) });
+    transaction.set(references[index], { ...fields, booked, capacity: Math.max(fields.capacity, booked) });
     slotIds.push(id);
   }
   return slotIds;

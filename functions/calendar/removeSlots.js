@@ -1,5 +1,5 @@
-import { parseSnapshot } from '../domain/snapshots.js';
 import { refreshListings } from '../listings/refreshListings.js';
+import { readDocumentBatch } from '../runtime/documents.js';
 import { RefusalError } from '../runtime/RefusalError.js';
 
 /** Removes all of `slotIds` or none. A slot that is already removed is ignored, so a retry succeeds. */
@@ -7,7 +7,7 @@ export async function removeSlots(dependencies, { slotIds }, caller) {
   const { db } = dependencies;
   const references = [...new Set(slotIds)].map((slotId) => db.doc(`slots/${slotId}`));
   const removedSlots = await db.runTransaction(async (transaction) => {
-    const slots = (await transaction.getAll(...references)).map(parseSnapshot).filter(Boolean);
+    const slots = (await readDocumentBatch(references, transaction)).filter(Boolean);
     const foreignSlot = slots.find((slot) => slot.providerId !== caller.uid);
     if (foreignSlot) throw new RefusalError('not_found', `slotId "${foreignSlot.id}" does not exist for this caller`);
 

@@ -4,10 +4,10 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { min } from 'date-fns/min';
 import { subHours } from 'date-fns/subHours';
 
-export const HOLD_MINUTES = 10;
 export const COMPLETION_HOURS = 24;
-export const REVIEW_DAYS = 60;
-export const CHAT_DAYS = 7;
+const HOLD_MINUTES = 10;
+const REVIEW_DAYS = 60;
+const CHAT_DAYS = 7;
 
 export function getHoldExpiry(now) {
   return addMinutes(now, HOLD_MINUTES);

@@ -14,6 +14,11 @@ export async function readDocuments(query, transaction) {
   return (await getSnapshot(query, transaction)).docs.map(parseSnapshot);
 }
 
+/** Reads `references`, which must not be empty, in one round trip. A missing document is null. */
+export async function readDocumentBatch(references, transaction) {
+  return (await transaction.getAll(...references)).map(parseSnapshot);
+}
+
 /**
  * Like `readDocument`, but refuses with `not_found` unless the document exists and has `expectedFields`, such as
  * `{ providerId: caller.uid }`. Another user's document is thus indistinguishable from a missing one.
