@@ -1,10 +1,8 @@
-import { getActionRefusalReason } from '../domain/bookingTransitions.js';
+import { CANCEL_ACTIONS, getActionRefusalReason } from '../domain/bookingTransitions.js';
 import { getCancellationRefund } from '../domain/refunds.js';
 import { addBookingNotice } from '../notices/addNotice.js';
-import { addRefund } from '../payments/refundRecords.js';
+import { addRefund, readDeposit } from '../payments/refundRecords.js';
 import { applyTransition } from './applyTransition.js';
-
-export const CANCEL_ACTIONS = { rider: 'cancelAsRider', pro: 'cancelAsProvider' };
 
 function getNoticeOptions({ role, cancelReason }) {
   if (role === 'rider') return { recipientRole: 'pro', kind: 'cancelled_by_rider' };
@@ -14,8 +12,7 @@ function getNoticeOptions({ role, cancelReason }) {
 
 /**
  * Cancels `booking` as `role`, with its refund record and notice, or ends it if it is a hold. `deposit` comes from
- * `readDeposit`. Only writes. Returns `{ refundEgp }` for a cancellation, and null for a hold or for a booking that
- * `role` can no longer cancel, which is left unchanged.
+ * `readDeposit`. Only writes. A booking that `role` can no longer cancel is left unchanged.
  */
 export function applyCancellation(dependencies, transaction, { booking, deposit, role, cancelReason, now }) {
   if (booking.status === 'held') {
@@ -25,10 +22,10 @@ export function applyCancellation(dependencies, transaction, { booking, deposit,
       role: 'system',
       fields: { cancelReason },
     });
-    return null;
+    return;
   }
   const action = CANCEL_ACTIONS[role];
-  if (getActionRefusalReason({ booking, action, role, now })) return null;
+  if (getActionRefusalReason({ booking, action, role, now })) return;
 
   applyTransition(dependencies, transaction, { booking, action, role, now, fields: { cancelReason } });
   const { refundEgp } = getCancellationRefund({ booking, role, now });
@@ -40,5 +37,12 @@ export function applyCancellation(dependencies, transaction, { booking, deposit,
     booking,
     values: { refundEgp },
   });
-  return { refundEgp };
+}
+
+/** Runs `applyCancellation` on each of `bookings`. It reads first, so `transaction` must have no writes yet. */
+export async function applyCancellations(dependencies, transaction, { bookings, role, cancelReason, now }) {
+  const deposits = await Promise.all(bookings.map((booking) => readDeposit(dependencies, transaction, booking)));
+  for (const [index, booking] of bookings.entries()) {
+    applyCancellation(dependencies, transaction, { booking, deposit: deposits[index], role, cancelReason, now });
+  }
 }

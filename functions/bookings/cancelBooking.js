@@ -1,8 +1,9 @@
+import { CANCEL_ACTIONS } from '../domain/bookingTransitions.js';
 import { getCancellationRefund } from '../domain/refunds.js';
 import { tryIssueRefunds } from '../payments/issueRefund.js';
 import { readDeposit } from '../payments/refundRecords.js';
 import { RefusalError } from '../runtime/RefusalError.js';
-import { applyCancellation, CANCEL_ACTIONS } from './applyCancellation.js';
+import { applyCancellation } from './applyCancellation.js';
 import { assertActionAllowed } from './applyTransition.js';
 import { refreshBookingListings } from './refreshBookingListings.js';
 import { requireOwnBooking } from './requireOwnBooking.js';

@@ -1,9 +1,8 @@
 import { SEAT_OCCUPYING_STATUSES } from '../domain/bookingTransitions.js';
 import { refreshListings } from '../listings/refreshListings.js';
 import { tryIssueRefunds } from '../payments/issueRefund.js';
-import { readDeposit } from '../payments/refundRecords.js';
 import { readDocuments, requireDocument } from '../runtime/documents.js';
-import { applyCancellation } from './applyCancellation.js';
+import { applyCancellations } from './applyCancellation.js';
 
 /** Closes the slot and cancels its bookings in one commit, so no hold or move can enter in between. Returns their ids. */
 function closeSlot(dependencies, slotId) {
@@ -17,14 +16,9 @@ function closeSlot(dependencies, slotId) {
   return db.runTransaction(async (transaction) => {
     const slot = await requireDocument(reference, transaction);
     const bookings = slot.booked > 0 ? await readDocuments(bookingsQuery, transaction) : [];
-    const deposits = await Promise.all(bookings.map((booking) => readDeposit(dependencies, transaction, booking)));
-
     const now = clock.getNow();
+    await applyCancellations(dependencies, transaction, { bookings, role: 'pro', cancelReason: 'weather', now });
     transaction.update(reference, { closedAt: slot.closedAt ?? now });
-    bookings.forEach((booking, index) => {
-      const deposit = deposits[index];
-      applyCancellation(dependencies, transaction, { booking, deposit, role: 'pro', cancelReason: 'weather', now });
-    });
     return bookings.map(({ id }) => id);
   });
 }

@@ -1,8 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { ATTENDED_STATUSES } from '../domain/bookingTransitions.js';
 import { getMonth } from '../domain/coastTime.js';
 
-const ATTENDED_STATUSES = ['checked_in', 'completed'];
 const ZERO_TOTALS = { sessionCount: 0, riderCount: 0, cashReceivedEgp: 0, cashOutstandingEgp: 0 };
 
 function getBookingTotals({ status, riders, cashDueEgp, cashReceived }) {

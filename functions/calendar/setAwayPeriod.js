@@ -1,11 +1,17 @@
 import { max } from 'date-fns/max';
 
-import { cancelAndRefund } from '../bookings/cancelAndRefund.js';
+import { applyCancellations } from '../bookings/applyCancellation.js';
 import { addDaysToDate, getCoastDate, getCoastInstant } from '../domain/coastTime.js';
 import { refreshListings } from '../listings/refreshListings.js';
+import { addWaitlistTask, notifyWaitingRiders } from '../notices/notifyWaitingRiders.js';
+import { tryIssueRefunds } from '../payments/issueRefund.js';
 import { readDocuments, requireDocument } from '../runtime/documents.js';
 import { RefusalError } from '../runtime/RefusalError.js';
 import { assertDateWithinHorizon } from './calendarLimits.js';
+
+function hasPeriodStarted({ awayFrom }, now) {
+  return awayFrom !== null && awayFrom <= getCoastDate(now);
+}
 
 function readAffectedBookings({ db }, transaction, { providerId, awayFrom, awayUntil, now }) {
   const query = db
@@ -34,31 +40,33 @@ function assertNoConfirmedBookings(affectedBookings) {
   }
 }
 
-/**
- * The period commits first, so nothing can be booked or confirmed in it while its bookings are being cancelled. After a
- * partial failure, the same call cancels the rest. Unpaid holds end without `shouldCancelBookings`.
- */
-export async function setAwayPeriod(dependencies, { awayFrom, awayUntil, shouldCancelBookings }, { uid: providerId }) {
+/** The period and its cancellations commit together, so no booking is left inside it. */
+async function applyAwayPeriod(dependencies, transaction, { providerId, shouldCancelBookings, now, ...period }) {
+  const providerReference = dependencies.db.doc(`providers/${providerId}`);
+  const provider = await requireDocument(providerReference, transaction);
+  const bookings = await readAffectedBookings(dependencies, transaction, { ...period, providerId, now });
+  if (!shouldCancelBookings) assertNoConfirmedBookings(bookings);
+
+  await applyCancellations(dependencies, transaction, { bookings, role: 'pro', cancelReason: 'away', now });
+  transaction.update(providerReference, period);
+  const hasReturned = hasPeriodStarted(provider, now) && !hasPeriodStarted(period, now);
+  if (hasReturned) addWaitlistTask(dependencies, transaction, providerId);
+  return bookings;
+}
+
+/** Replaces the provider's away period. Unpaid holds inside it end without `shouldCancelBookings`. */
+export async function setAwayPeriod(dependencies, input, { uid: providerId }) {
   const { db, clock } = dependencies;
+  const { awayUntil } = input;
   const now = clock.getNow();
   if (awayUntil < getCoastDate(now)) throw new RefusalError('date_in_past', `awayUntil (${awayUntil}) is before today`);
   assertDateWithinHorizon({ fieldName: 'awayUntil', date: awayUntil, now });
 
-  const bookings = await db.runTransaction(async (transaction) => {
-    const providerReference = db.doc(`providers/${providerId}`);
-    await requireDocument(providerReference, transaction);
-    const period = { providerId, awayFrom, awayUntil, now };
-    const affectedBookings = await readAffectedBookings(dependencies, transaction, period);
-    if (!shouldCancelBookings) assertNoConfirmedBookings(affectedBookings);
+  const bookings = await db.runTransaction((transaction) =>
+    applyAwayPeriod(dependencies, transaction, { ...input, providerId, now }),
+  );
 
-    transaction.update(providerReference, { awayFrom, awayUntil });
-    return affectedBookings;
-  });
-
-  try {
-    for (const { id } of bookings)
-      await cancelAndRefund(dependencies, { bookingId: id, role: 'pro', cancelReason: 'away' });
-  } finally {
-    await refreshListings(dependencies, { providerId, dates: bookings.map(({ date }) => date) });
-  }
+  await refreshListings(dependencies, { providerId, dates: bookings.map(({ date }) => date) });
+  await notifyWaitingRiders(dependencies, providerId);
+  for (const { id } of bookings) await tryIssueRefunds(dependencies, id);
 }

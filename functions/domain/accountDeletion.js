@@ -1,4 +1,4 @@
-import { getActionRefusalReason } from './bookingTransitions.js';
+import { CANCEL_ACTIONS, getActionRefusalReason } from './bookingTransitions.js';
 import { getCancellationRefund } from './refunds.js';
 
 /**
@@ -6,7 +6,6 @@ import { getCancellationRefund } from './refunds.js';
  * requests deletion at `now`, or null if the booking is over or can no longer be cancelled.
  */
 export function getDeletionRefund({ booking, role, now }) {
-  const action = role === 'rider' ? 'cancelAsRider' : 'cancelAsProvider';
-  if (now >= booking.end || getActionRefusalReason({ action, booking, role, now })) return null;
+  if (now >= booking.end || getActionRefusalReason({ action: CANCEL_ACTIONS[role], booking, role, now })) return null;
   return getCancellationRefund({ booking, role, now });
 }

@@ -2,6 +2,7 @@ import { getCompletionTime, getReviewDeadline, getScanWindow } from './bookingDe
 
 /** The statuses whose riders count towards a slot's `booked`. */
 export const SEAT_OCCUPYING_STATUSES = ['held', 'confirmed', 'checked_in', 'completed', 'no_show'];
+export const ATTENDED_STATUSES = ['checked_in', 'completed'];
 export const CANCELLED_STATUSES = ['cancelled_rider', 'cancelled_pro'];
 /** The statuses of a booking whose deposit was accepted. */
 export const PAID_STATUSES = ['confirmed', 'checked_in', 'completed', 'no_show', ...CANCELLED_STATUSES];
@@ -79,19 +80,21 @@ export const BOOKING_TRANSITIONS = {
   openChat: { roles: ['rider', 'pro'], from: PAID_STATUSES },
 };
 
-const STATUS_REFUSAL_REASONS = {
-  checked_in: 'already_checked_in',
-  completed: 'already_checked_in',
-  cancelled_rider: 'booking_cancelled',
-  cancelled_pro: 'booking_cancelled',
-  expired: 'hold_expired',
-};
+export const CANCEL_ACTIONS = { rider: 'cancelAsRider', pro: 'cancelAsProvider' };
+
+function getStatusRefusalReason(status, allowedStatuses) {
+  if (status === 'expired') return 'hold_expired';
+  if (CANCELLED_STATUSES.includes(status)) return 'booking_cancelled';
+  // The check-in is the cause only for an action that was allowed before it.
+  const isCausedByCheckIn = ATTENDED_STATUSES.includes(status) && allowedStatuses.includes('confirmed');
+  return isCausedByCheckIn ? 'already_checked_in' : 'invalid_booking_status';
+}
 
 /** Returns why `role` cannot take `action` on `booking` at `now`, or null if it can. */
 export function getActionRefusalReason({ action, booking, role, now }) {
   const { roles, from, guard } = BOOKING_TRANSITIONS[action];
   if (!roles.includes(role)) return 'wrong_role';
-  if (!from.includes(booking.status)) return STATUS_REFUSAL_REASONS[booking.status] ?? 'invalid_booking_status';
+  if (!from.includes(booking.status)) return getStatusRefusalReason(booking.status, from);
   return guard?.(booking, now) ?? null;
 }
 

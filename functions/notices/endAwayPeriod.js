@@ -1,20 +1,19 @@
 import { readDocument } from '../runtime/documents.js';
-import { notifyWaitingRiders } from './notifyWaitingRiders.js';
+import { addWaitlistTask, notifyWaitingRiders } from './notifyWaitingRiders.js';
 
 /**
  * Clears the provider's away period and notifies the waiting list. The task document commits with the cleared fields,
  * so `notifyWaitlist` finishes the notices after a crash. `shouldEnd(provider)` is evaluated inside the transaction.
  */
 export async function endAwayPeriod(dependencies, providerId, shouldEnd = () => true) {
-  const { db, clock } = dependencies;
-  const hasEnded = await db.runTransaction(async (transaction) => {
+  const { db } = dependencies;
+  await db.runTransaction(async (transaction) => {
     const providerReference = db.doc(`providers/${providerId}`);
     const provider = await readDocument(providerReference, transaction);
-    if (!provider || !shouldEnd(provider)) return false;
+    if (!provider || !shouldEnd(provider)) return;
 
     transaction.update(providerReference, { awayFrom: null, awayUntil: null });
-    transaction.set(db.doc(`waitlistTasks/${providerId}`), { providerId, createdAt: clock.getNow() });
-    return true;
+    addWaitlistTask(dependencies, transaction, providerId);
   });
-  if (hasEnded) await notifyWaitingRiders(dependencies, providerId);
+  await notifyWaitingRiders(dependencies, providerId);
 }

@@ -6,6 +6,7 @@ import {
   isCertificateExpired,
 } from '../domain/verification.js';
 import { deleteDiscardedFiles, discardDocument } from '../media/mediaFiles.js';
+import { addWaitlistTask, notifyWaitingRiders } from '../notices/notifyWaitingRiders.js';
 import { requireDocument } from '../runtime/documents.js';
 import { RefusalError } from '../runtime/RefusalError.js';
 import { readVerification } from './readVerification.js';
@@ -45,6 +46,7 @@ function approveDocument(dependencies, transaction, { provider, document, otherD
   if (provider.verificationStatus === 'pending') {
     transaction.update(providerReference, { verificationStatus: 'verified' });
     recordDecision(dependencies, transaction, { ...decision, action: 'verification_approved' });
+    if (!provider.awayUntil) addWaitlistTask(dependencies, transaction, provider.id);
   }
 }
 
@@ -81,4 +83,5 @@ export async function reviewDocument(dependencies, { documentId, decision, reaso
     return provider.id;
   });
   await deleteDiscardedFiles(dependencies, providerId);
+  await notifyWaitingRiders(dependencies, providerId);
 }

@@ -105,6 +105,8 @@ test.each([
   ['cancelAsProvider', 'pro', { status: 'checked_in', cashReceived: true }, 'cash_already_recorded'],
   ['recordCash', 'pro', { status: 'checked_in', cashReceived: true }, 'cash_already_recorded'],
   ['requestReschedule', 'rider', { pendingRescheduleRequestId: 'request-1' }, 'reschedule_pending'],
+  ['cancelAsRider', 'rider', { status: 'checked_in' }, 'already_checked_in'],
+  ['review', 'rider', { status: 'checked_in' }, 'invalid_booking_status'],
   ['review', 'rider', { status: 'completed', isReviewed: true }, 'already_reviewed'],
 ])('%s by the %s on a booking with %j is refused with %s', (action, role, overrides, expected) => {
   const booking = buildBooking(overrides);

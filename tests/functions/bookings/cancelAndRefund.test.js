@@ -7,7 +7,7 @@ import { setUpBackend } from '../../support/setUpBackend.js';
 const backend = setUpBackend();
 
 function cancelAsProvider(booking) {
-  return cancelAndRefund(backend, { bookingId: booking.id, role: 'pro', cancelReason: 'away' });
+  return cancelAndRefund(backend, { bookingId: booking.id, role: 'pro', cancelReason: 'account_deleted', now: NOW });
 }
 
 test('ends a hold without a refund', async () => {
@@ -15,7 +15,11 @@ test('ends a hold without a refund', async () => {
 
   await cancelAsProvider(booking);
 
-  expect(await readBooking(backend, booking)).toMatchObject({ status: 'expired', cancelReason: 'away', refundEgp: 0 });
+  expect(await readBooking(backend, booking)).toMatchObject({
+    status: 'expired',
+    cancelReason: 'account_deleted',
+    refundEgp: 0,
+  });
 });
 
 test('refunds once when repeated', async () => {

@@ -8,6 +8,11 @@ import { readOpenDates } from '../listings/listingSupport.js';
 const backend = setUpBackend();
 const SESSION_DAY = { awayFrom: '2027-03-16', awayUntil: '2027-03-16' };
 
+function joinWaitlist(provider) {
+  const entry = { providerId: provider.id, riderId: 'rider-1', createdAt: NOW, notifiedAt: null };
+  return backend.writeDocument('waitlist', { id: `${provider.id}_rider-1`, ...entry });
+}
+
 describe('setAwayPeriod', () => {
   test.each([
     { awayFrom: '2027-03-10', awayUntil: '2027-03-15' },
@@ -39,14 +44,35 @@ describe('setAwayPeriod', () => {
     expect(backend.paymentGateway.listRefunds()).toMatchObject([{ amountEgp: 600 }]);
   });
 
-  test('cancels the bookings that an interrupted call left in the period', async () => {
-    const { provider } = await createConfirmedBooking(backend);
-    await backend.db.doc(`providers/${provider.id}`).update(SESSION_DAY);
+  test('cancels every booking before it calls the gateway', async () => {
+    const { provider, offer, slot } = await createConfirmedBooking(backend);
+    await createConfirmedBooking(backend, { provider, offer, slot });
+    let bookingsAtFirstRefund;
+    jest.spyOn(backend.paymentGateway, 'refundPayment').mockImplementationOnce(async () => {
+      bookingsAtFirstRefund = await backend.listDocuments('bookings');
+      throw new Error('the gateway timed out');
+    });
 
     await provider.callFunction('setAwayPeriod', { ...SESSION_DAY, shouldCancelBookings: true });
 
-    expect(await backend.listDocuments('bookings')).toMatchObject([{ status: 'cancelled_pro' }]);
+    expect(bookingsAtFirstRefund).toMatchObject([{ status: 'cancelled_pro' }, { status: 'cancelled_pro' }]);
   });
+
+  test.each([
+    { oldAwayFrom: '2027-03-10', awayFrom: '2027-03-11', noticeCount: 1 },
+    { oldAwayFrom: '2027-03-01', awayFrom: '2027-03-10', noticeCount: 0 },
+    { oldAwayFrom: '2027-03-11', awayFrom: '2027-03-12', noticeCount: 0 },
+  ])(
+    'on 2027-03-10 sends $noticeCount return notices when awayFrom moves from $oldAwayFrom to $awayFrom',
+    async ({ oldAwayFrom, awayFrom, noticeCount }) => {
+      const provider = await createProvider(backend, { awayFrom: oldAwayFrom, awayUntil: '2027-03-20' });
+      await joinWaitlist(provider);
+
+      await provider.callFunction('setAwayPeriod', { awayFrom, awayUntil: '2027-03-25' });
+
+      expect(await backend.listDocuments('notices', { kind: 'provider_returned' })).toHaveLength(noticeCount);
+    },
+  );
 
   test('ends an unpaid hold without asking, and returns its seat to the listing', async () => {
     const { provider, offer } = await createHeldBooking(backend);
@@ -87,8 +113,7 @@ describe('clearAwayPeriod', () => {
 
   test('notifies the waiting list', async () => {
     const provider = await createProvider(backend, SESSION_DAY);
-    const entry = { providerId: provider.id, riderId: 'rider-1', createdAt: NOW, notifiedAt: null };
-    await backend.writeDocument('waitlist', { id: `${provider.id}_rider-1`, ...entry });
+    await joinWaitlist(provider);
 
     await provider.callFunction('clearAwayPeriod');
 

@@ -1,7 +1,8 @@
 import { endAwayPeriod } from '../../../functions/notices/endAwayPeriod.js';
 import { NOW } from '../../support/builders.js';
-import { createProvider } from '../../support/factories.js';
+import { createProvider, createVerifier } from '../../support/factories.js';
 import { setUpBackend } from '../../support/setUpBackend.js';
+import { approveDocument, createPendingApplicant } from '../verification/verificationSupport.js';
 
 const backend = setUpBackend();
 const AWAY_PERIOD = { awayFrom: '2027-03-01', awayUntil: '2027-03-20' };
@@ -109,6 +110,25 @@ test('only a rider who joins again is notified of a later return', async () => {
   await endAwayPeriod(backend, provider.id);
 
   expect(await countNotices()).toEqual({ noticeCount: 3, recipientCount: 2 });
+});
+
+test('the return of a rejected provider notifies nobody', async () => {
+  const provider = await createProvider(backend, { ...AWAY_PERIOD, verificationStatus: 'rejected' });
+  await joinWaitlist(provider.id, 1);
+
+  await runJobAt(RETURN_TIME);
+
+  expect(await backend.listDocuments('notices')).toEqual([]);
+});
+
+test('riders who are still waiting are notified once the provider is verified', async () => {
+  const provider = await createPendingApplicant(backend);
+  await joinWaitlist(provider.id, 1);
+  const verifier = await createVerifier(backend);
+
+  for (const documentId of Object.values(provider.documentIds)) await approveDocument(verifier, documentId);
+
+  expect(await backend.listDocuments('notices', { userId: 'rider-1' })).toMatchObject([{ kind: 'provider_returned' }]);
 });
 
 test('concurrent runs notify each rider once', async () => {

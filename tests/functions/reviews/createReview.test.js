@@ -100,7 +100,7 @@ test('a cancelled booking cannot be reviewed', async () => {
 });
 
 test('a checked-in booking cannot be reviewed before it completes', async () => {
-  await expectRefusal(createReview(await createCheckedInBooking(backend)), 'already_checked_in');
+  await expectRefusal(createReview(await createCheckedInBooking(backend)), 'invalid_booking_status');
 });
 
 test("a rider cannot review another rider's booking", async () => {
