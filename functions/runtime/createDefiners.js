@@ -46,8 +46,8 @@ export function createDefiners(dependencies) {
       );
     },
 
-    defineWriteTrigger(document, handleChange) {
-      return onDocumentWritten({ region, document, retry: true }, ({ data }) =>
+    defineWriteTrigger(document, handleChange, options) {
+      return onDocumentWritten({ region, document, retry: true, ...options }, ({ data }) =>
         handleChange(dependencies, { before: parseSnapshot(data.before), after: parseSnapshot(data.after) }),
       );
     },

@@ -1,3 +1,4 @@
+import { refreshListings } from '../../../functions/listings/refreshListings.js';
 import { createOpenSlot, createSlot } from '../../support/factories.js';
 import { setUpBackend } from '../../support/setUpBackend.js';
 import { countSlotReads, createListedSlot, readOpenDates } from './listingSupport.js';
@@ -107,4 +108,17 @@ test('events delivered out of order and twice leave the latest price', async () 
   await deliverFirstEvent();
 
   expect(await backend.listDocuments('listings')).toMatchObject([{ offers: { [offer.id]: { priceEgp: 4000 } } }]);
+});
+
+test('the provider trigger repairs the listing after a failed refresh', async () => {
+  const { provider, offer, slot } = await createListedSlot(backend);
+  await backend.db.doc(`slots/${slot.id}`).update({ booked: 4 });
+  const reference = backend.db.doc(`providers/${provider.id}`);
+  const before = await reference.get();
+  jest.spyOn(backend.db, 'runTransaction').mockRejectedValueOnce(new Error('too much contention'));
+  await refreshListings(backend, { providerId: provider.id, dates: [slot.date] });
+
+  await backend.functions.syncProviderListings.run({ data: { before, after: await reference.get() } });
+
+  expect(await readOpenDates(backend, offer)).toEqual({});
 });
