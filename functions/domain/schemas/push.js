@@ -6,7 +6,7 @@ const MAX_TOKEN_LENGTH = 4096;
 
 export const registerPushTokenSchema = object({
   token: createTextSchema(MAX_TOKEN_LENGTH).required(),
-  platform: createEnumSchema(['android', 'ios', 'web']).required(),
+  platform: createEnumSchema(['android', 'ios']).required(),
 });
 
 export const unregisterPushTokenSchema = registerPushTokenSchema.pick(['token']);

@@ -48,3 +48,27 @@ test("unregisterPushToken keeps another user's token", async () => {
 
   expect(await backend.listDocuments('pushTokens')).toMatchObject([{ userId: owner.id }]);
 });
+
+describe('a user with 10 tokens', () => {
+  let rider;
+  beforeEach(async () => {
+    rider = await createRider(backend);
+    for (let index = 0; index < 10; index += 1) {
+      backend.clock.setNow(`2027-03-10T08:0${index}:00Z`);
+      await rider.callFunction('registerPushToken', { token: `device-${index}`, platform: 'ios' });
+    }
+  });
+
+  test('loses the oldest by registering another', async () => {
+    await rider.callFunction('registerPushToken', { token, platform: 'ios' });
+
+    expect(await backend.listDocuments('pushTokens')).toHaveLength(10);
+    expect(await backend.listDocuments('pushTokens', { token: 'device-0' })).toEqual([]);
+  });
+
+  test('loses none by registering one of them again', async () => {
+    await rider.callFunction('registerPushToken', { token: 'device-5', platform: 'ios' });
+
+    expect(await backend.listDocuments('pushTokens')).toHaveLength(10);
+  });
+});
