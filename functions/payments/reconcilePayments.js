@@ -3,8 +3,8 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 
 import { forEachDocument } from '../runtime/forEachDocument.js';
 import { issueRefund } from './issueRefund.js';
-import { updatePendingPayment } from './paymentRecords.js';
-import { recordPaymentFailure, syncPayment } from './syncPayment.js';
+import { recordPaymentFailure, updatePendingPayment } from './paymentRecords.js';
+import { syncPayment } from './syncPayment.js';
 
 // A pending payment is checked on every run for a day, then daily, and is recorded as failed after 30 days. The cost
 // of a run therefore depends on recent payments only.
@@ -12,15 +12,15 @@ const CHECK_INTERVAL_HOURS = 24;
 const PAYMENT_TIMEOUT_HOURS = 30 * 24;
 
 async function reconcilePayment(dependencies, payment) {
-  if ((await syncPayment(dependencies, payment)) !== 'pending') return;
-
   const now = dependencies.clock.getNow();
   const ageHours = differenceInHours(now, payment.createdAt);
-  if (ageHours >= PAYMENT_TIMEOUT_HOURS) {
-    await recordPaymentFailure(dependencies, payment.id);
-  } else if (ageHours >= CHECK_INTERVAL_HOURS) {
+  // Scheduled before the gateway call, so that a payment whose check always throws also backs off.
+  if (ageHours >= CHECK_INTERVAL_HOURS) {
     await updatePendingPayment(dependencies, payment.id, { nextCheckAt: addHours(now, CHECK_INTERVAL_HOURS) });
   }
+
+  const status = await syncPayment(dependencies, payment);
+  if (status === 'pending' && ageHours >= PAYMENT_TIMEOUT_HOURS) await recordPaymentFailure(dependencies, payment.id);
 }
 
 /** Finishes the payments and refunds that a closed app, a gateway fault or a crash left pending. */

@@ -6,12 +6,17 @@ import { refreshBookingListings } from '../bookings/refreshBookingListings.js';
 import { addBookingNotice } from '../notices/addNotice.js';
 import { readDocument } from '../runtime/documents.js';
 import { tryIssueRefunds } from './issueRefund.js';
-import { readBookingPayments, refuseGatewayError, submitPayment, updatePendingPayment } from './paymentRecords.js';
+import {
+  readBookingPayments,
+  recordPaymentFailure,
+  refuseGatewayError,
+  SETTLED_FIELDS,
+  submitPayment,
+} from './paymentRecords.js';
 import { addRefund } from './refundRecords.js';
 
 /** The default timeout of a callable, and so the longest that `startPayment` can wait for the gateway. */
 const SUBMISSION_TIMEOUT_SECONDS = 60;
-const SETTLED_FIELDS = { nextCheckAt: null, walletChecksum: null };
 
 function isSubmissionInProgress({ paymentRef, createdAt, expiresAt }, now) {
   return !paymentRef && now < expiresAt && now < addSeconds(createdAt, SUBMISSION_TIMEOUT_SECONDS);
@@ -54,10 +59,6 @@ async function recordPaymentSuccess(dependencies, paymentId, { amountEgp, paidAt
   if (!refundedBooking) return;
   await tryIssueRefunds(dependencies, refundedBooking.id);
   await refreshBookingListings(dependencies, refundedBooking);
-}
-
-export function recordPaymentFailure(dependencies, paymentId) {
-  return updatePendingPayment(dependencies, paymentId, { ...SETTLED_FIELDS, status: 'failed' });
 }
 
 /** Asks the gateway about a pending `payment`, acts on the answer and returns its status. */

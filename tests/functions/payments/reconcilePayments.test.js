@@ -123,6 +123,16 @@ describe('a payment abandoned at 2027-03-10T08:00Z', () => {
     expect(getPayment).toHaveBeenCalledTimes(callCount);
   });
 
+  test('stays pending and is checked daily while the gateway fails, even after 30 days', async () => {
+    backend.faultInjector.setFault({ operation: 'getPayment', failureCount: 1 });
+
+    await reconcileAt('2027-04-10T08:00:00Z');
+
+    expect(await backend.listDocuments('payments')).toMatchObject([
+      { status: 'pending', nextCheckAt: new Date('2027-04-11T08:00:00Z') },
+    ]);
+  });
+
   test('is refunded at its next daily check if it succeeds after all', async () => {
     await reconcileAt('2027-03-15T08:00:00Z');
     backend.paymentGateway.settlePayment(paymentRef, 'succeeded');

@@ -139,8 +139,18 @@ test("is refused for another rider's booking", async () => {
   await expectRefusal(startPayment({ ...scenario, rider: await createRider(backend) }), 'not_found');
 });
 
-test('fails closed with the unconfigured production adapter', async () => {
-  Object.assign(backend.paymentGateway, unconfiguredGateway);
+describe('with the unconfigured production adapter', () => {
+  beforeEach(() => {
+    Object.assign(backend.paymentGateway, unconfiguredGateway);
+  });
 
-  await expectRefusal(startPayment(scenario), 'service_not_configured');
+  test('fails closed', async () => {
+    await expectRefusal(startPayment(scenario), 'service_not_configured');
+  });
+
+  test('leaves no payment for the jobs to retry', async () => {
+    await Promise.allSettled([startPayment(scenario)]);
+
+    expect(await backend.listDocuments('payments')).toMatchObject([{ status: 'failed', nextCheckAt: null }]);
+  });
 });

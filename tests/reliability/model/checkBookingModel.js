@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns/addHours';
 import * as fc from 'fast-check';
 
 import { createBackend } from '../../support/createBackend.js';
@@ -25,7 +26,9 @@ async function runSteps(fixture, steps) {
   return results;
 }
 
-async function settleJobs({ faultInjector, runJob }) {
+async function settleJobs({ clock, faultInjector, runJob }) {
+  // A payment that has been pending for a day is checked only daily.
+  clock.setNow(addHours(clock.getNow(), 24));
   for (const operation of GATEWAY_METHODS) faultInjector.setFault({ operation, failureCount: 0 });
   for (const jobName of JOB_NAMES) expect(await runJob(jobName)).toEqual({ failureCount: 0 });
 }
