@@ -7,6 +7,16 @@ import { attachImage } from './attachImage.js';
 import { detectMime } from './detectMime.js';
 import { deleteDiscardedFiles, discardMediaFile, reserveMediaFile, retainMediaFile } from './mediaFiles.js';
 
+/** A refused `put` stored nothing. Its record must go, or a store that also refuses `deleteFile` blocks account deletion. */
+async function putFile({ db, mediaStore }, { mediaFile, bytes, mime }) {
+  try {
+    await mediaStore.put(mediaFile.fileKey, bytes, mime);
+  } catch (error) {
+    if (error instanceof RefusalError) await db.doc(`mediaFiles/${mediaFile.id}`).delete();
+    throw error;
+  }
+}
+
 function commitUpload(dependencies, mediaFile, attachFile) {
   const { db } = dependencies;
   return db.runTransaction(async (transaction) => {
@@ -34,7 +44,7 @@ async function commitImage(dependencies, { mediaFile, role }) {
 
 /** Stores an upload. Returns `{ documentId }` for a verification document, and `{ url }` for a photo or cover. */
 export async function storeMedia(dependencies, { kind, bytes }, { uid: userId, role }) {
-  const { db, mediaStore } = dependencies;
+  const { db } = dependencies;
   const mime = await detectMime({ bytes, kind });
   const mediaFile = await db.runTransaction(async (transaction) => {
     const countUpload = await checkRateLimit(dependencies, transaction, { limitName: 'upload', userId });
@@ -42,8 +52,8 @@ export async function storeMedia(dependencies, { kind, bytes }, { uid: userId, r
     return reserveMediaFile(dependencies, transaction, { userId, kind });
   });
 
+  await putFile(dependencies, { mediaFile, bytes, mime });
   try {
-    await mediaStore.put(mediaFile.fileKey, bytes, mime);
     if (DOCUMENT_KINDS.includes(kind)) return await commitDocument(dependencies, { mediaFile, mime });
     return await commitImage(dependencies, { mediaFile, role });
   } catch (error) {
