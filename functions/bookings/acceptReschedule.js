@@ -5,11 +5,16 @@ import { applyTransition } from './applyTransition.js';
 import { getDeadlineFields, getSessionFields } from './bookingTerms.js';
 import { closeRequest, requirePendingRequest, requireRescheduleTarget } from './rescheduleRequests.js';
 
+/** Returns `offer` with the terms that both sides saw, which a later edit of the offer does not change. */
+function getAgreedOffer({ booking, request, offer }) {
+  if (offer.id === booking.offerId) return { ...offer, title: booking.offerTitle, meetingPoint: booking.meetingPoint };
+  return { ...offer, priceEgp: request.newTotalEgp / booking.riders };
+}
+
 function getMovedFields({ booking, request, slot, offer, now }) {
-  // Both sides saw the request's total, so a later change of the offer's price does not apply.
-  const agreedOffer = { ...offer, priceEgp: request.newTotalEgp / booking.riders };
+  const agreedOffer = getAgreedOffer({ booking, request, offer });
   return {
-    ...getSessionFields({ slot, offer }),
+    ...getSessionFields({ slot, offer: agreedOffer }),
     ...getDeadlineFields(slot, now),
     ...getRescheduledPrice({ booking, offer: agreedOffer }),
   };

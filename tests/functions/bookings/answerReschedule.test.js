@@ -38,6 +38,19 @@ describe('acceptReschedule', () => {
     });
   });
 
+  test('keeps the booked title, price and meeting point of an offer that was edited since', async () => {
+    const { booking, provider, offer, input } = await createPendingMove();
+    await backend.db.doc(`offers/${offer.id}`).update({ title: 'Taster', priceEgp: 4000, 'meetingPoint.note': 'Pier' });
+
+    await provider.callFunction('acceptReschedule', input);
+
+    expect(await readBooking(backend, booking)).toMatchObject({
+      offerTitle: 'First flights',
+      totalEgp: 3000,
+      meetingPoint: { note: 'North beach, by the blue container' },
+    });
+  });
+
   test('moves the seat', async () => {
     const { provider, slot, newSlot, input } = await createPendingMove();
 
