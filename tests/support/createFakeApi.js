@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 const MOCKED_METHODS = [
   'blockUser',
   'joinWaitlist',
@@ -47,10 +49,10 @@ export function createFakeApi({ session, queries = {}, functions = {} }) {
     },
 
     subscribe: jest.fn((queryName, params, observer) => {
-      const subscription = { queryName, params, observer };
+      const subscription = { queryName, params, observer, loadMore: jest.fn() };
       subscriptions.add(subscription);
       deliverStub(queryStubs[queryName], subscription);
-      return { unsubscribe: () => void subscriptions.delete(subscription), loadMore: jest.fn() };
+      return { unsubscribe: () => void subscriptions.delete(subscription), loadMore: subscription.loadMore };
     }),
 
     callFunction: jest.fn(async (name, data) => {
@@ -66,6 +68,15 @@ export function createFakeApi({ session, queries = {}, functions = {} }) {
       [...subscriptions]
         .filter((subscription) => subscription.queryName === queryName)
         .forEach((subscription) => deliverStub(stub, subscription));
+    },
+
+    /** Reports `data` as a page that has a successor, and returns the subscription's `loadMore` mock. */
+    emitFullPage(queryName, data) {
+      const { observer, loadMore } = [...subscriptions].findLast(
+        (subscription) => subscription.queryName === queryName,
+      );
+      act(() => observer.onResult({ data, hasMore: true }));
+      return loadMore;
     },
   };
 }

@@ -5,8 +5,7 @@ import { EditAccountScreen } from '../../../app/account/EditAccountScreen';
 import { HelpScreen } from '../../../app/account/HelpScreen';
 import { createPreferenceStore } from '../../../store/createPreferenceStore';
 import { renderScreen } from '../../support/renderScreen';
-import { pressControl } from '../verification/pressControl';
-import { typeInto } from './typeInto';
+import { pressControl, typeText } from '../../support/userActions';
 
 jest.useFakeTimers();
 
@@ -95,7 +94,7 @@ describe('name and photo', () => {
   test('saves only the trimmed name', async () => {
     const { api } = await renderScreen(EditAccountScreen);
 
-    await typeInto('Full name', ' Lena Berg ');
+    await typeText('Full name', ' Lena Berg ');
     await pressControl('Save');
 
     expect(api.updateUser).toHaveBeenCalledWith({ name: 'Lena Berg' });
@@ -105,7 +104,7 @@ describe('name and photo', () => {
     const { api } = await renderScreen(EditAccountScreen);
     api.updateUser.mockRejectedValue({ reason: 'not_allowed' });
 
-    await typeInto('Full name', 'Lena Berg');
+    await typeText('Full name', 'Lena Berg');
     await pressControl('Save');
 
     expect(screen.getByText(/no longer available to you/)).toBeOnTheScreen();

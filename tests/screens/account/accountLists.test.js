@@ -6,7 +6,7 @@ import { DeleteAccountScreen } from '../../../app/account/DeleteAccountScreen';
 import { WaitlistsScreen } from '../../../app/account/WaitlistsScreen';
 import { buildBooking, buildProvider, buildUser, NOW } from '../../support/builders';
 import { renderScreen } from '../../support/renderScreen';
-import { pressControl } from '../verification/pressControl';
+import { pressControl } from '../../support/userActions';
 
 jest.useFakeTimers();
 

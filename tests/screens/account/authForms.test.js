@@ -5,17 +5,16 @@ import { SignInScreen } from '../../../app/auth/SignInScreen';
 import { SignUpScreen } from '../../../app/auth/SignUpScreen';
 import { WelcomeScreen } from '../../../app/auth/WelcomeScreen';
 import { renderScreen } from '../../support/renderScreen';
-import { pressControl } from '../verification/pressControl';
-import { typeInto } from './typeInto';
+import { pressControl, typeText } from '../../support/userActions';
 
 function renderAsGuest(ScreenComponent, options) {
   return renderScreen(ScreenComponent, { role: null, ...options });
 }
 
 async function fillSignUpForm() {
-  await typeInto('Full name', ' Lena Vogel ');
-  await typeInto('Email', 'Lena@Example.com ');
-  await typeInto('Password', 'north-wind');
+  await typeText('Full name', ' Lena Vogel ');
+  await typeText('Email', 'Lena@Example.com ');
+  await typeText('Password', 'north-wind');
 }
 
 test.each([
@@ -75,7 +74,7 @@ describe('sign-up', () => {
     const { api } = await renderAsGuest(SignUpScreen);
 
     await fillSignUpForm();
-    await typeInto(label, text);
+    await typeText(label, text);
     await pressControl('Create account');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
@@ -96,8 +95,8 @@ describe('sign-in', () => {
   test('submits with the return key of the password field', async () => {
     const { api } = await renderAsGuest(SignInScreen);
 
-    await typeInto('Email', 'Lena@Example.com ');
-    await typeInto('Password', 'north-wind');
+    await typeText('Email', 'Lena@Example.com ');
+    await typeText('Password', 'north-wind');
     await act(async () => void fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
 
     expect(api.signIn).toHaveBeenCalledWith({ email: 'lena@example.com', password: 'north-wind' });
@@ -107,7 +106,7 @@ describe('sign-in', () => {
     const { api } = await renderAsGuest(SignInScreen, { params: { email: 'lena@example.com' } });
     api.signIn.mockRejectedValue({ reason: 'wrong_credentials' });
 
-    await typeInto('Password', 'south-wind');
+    await typeText('Password', 'south-wind');
     await pressControl('Sign in');
 
     expect(screen.getByText(/email and password do not match/)).toBeOnTheScreen();
@@ -117,7 +116,7 @@ describe('sign-in', () => {
   test('passes the typed email to the password reset', async () => {
     const { onNavigate } = await renderAsGuest(SignInScreen);
 
-    await typeInto('Email', 'lena@example.com');
+    await typeText('Email', 'lena@example.com');
     await pressControl('Forgot your password?');
 
     expect(onNavigate).toHaveBeenCalledWith('PasswordReset', { email: 'lena@example.com' });

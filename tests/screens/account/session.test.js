@@ -4,8 +4,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../../../app/App';
 import { buildUser, NOW } from '../../support/builders';
 import { createFakeServices } from '../../support/renderScreen';
-import { pressControl } from '../verification/pressControl';
-import { typeInto } from './typeInto';
+import { pressControl, typeText } from '../../support/userActions';
 
 const UNREGISTERED_SESSION = { uid: 'user-2', email: 'mia@example.com', role: null, suggestedName: 'Mia Sommer' };
 
@@ -86,7 +85,7 @@ describe('user without a role', () => {
   test('stays on the sign-up form while it registers them', async () => {
     const app = await launchApp();
     await pressControl('Sign up with email');
-    await typeInto('Full name', 'Mia');
+    await typeText('Full name', 'Mia');
 
     await app.emitSession(UNREGISTERED_SESSION);
 

@@ -1,15 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { BookingDetailScreen } from '../../../app/bookings/BookingDetailScreen';
 import { buildBooking, buildCheckInCredential } from '../../support/builders';
 import { renderScreen } from '../../support/renderScreen';
+import { pressControl } from '../../support/userActions';
 
 const TWO_DAYS_BEFORE = new Date('2027-03-14T08:00:00Z');
 const ONE_HOUR_BEFORE = new Date('2027-03-16T07:00:00Z');
 const TWO_DAYS_AFTER = new Date('2027-03-18T08:00:00Z');
 
 const queryButton = (name) => screen.queryByRole('button', { name });
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 function renderDetail({ booking, queries, ...options } = {}) {
   return renderScreen(BookingDetailScreen, {
@@ -54,7 +54,7 @@ describe('for the rider', () => {
   test('opens the meeting point in a map app where no map can be mounted', async () => {
     const { device } = await renderDetail({ device: { isMapAvailable: false } });
 
-    await pressButton('Open map');
+    await pressControl('Open map');
 
     expect(screen.queryByTestId('MapView')).toBeNull();
     expect(device.openMap).toHaveBeenCalledWith({ lat: 28.478, lng: 34.508, label: 'Meeting point' });
@@ -63,7 +63,7 @@ describe('for the rider', () => {
   test('shows the coordinates when no map app opens', async () => {
     await renderDetail({ device: { openMap: () => Promise.reject(new Error('no handler for the geo: URI')) } });
 
-    await pressButton('Open map');
+    await pressControl('Open map');
 
     expect(screen.getByText(/28\.47800, 34\.50800/)).toBeOnTheScreen();
   });
@@ -106,13 +106,20 @@ describe('for the rider', () => {
     expect(queryButton('Write a review')).toBeNull();
   });
 
-  test('cancels a moderate booking 48 hours ahead for the half refund shown', async () => {
-    const { api } = await renderDetail({ now: TWO_DAYS_BEFORE });
+  test('shows the half refund of a moderate booking 48 hours ahead with its deadline', async () => {
+    await renderDetail({ now: TWO_DAYS_BEFORE });
 
-    await pressButton('Cancel booking');
+    await pressControl('Cancel booking');
+
     expect(screen.getByText('50% of your deposit, to your card')).toBeOnTheScreen();
     expect(screen.getByText('Until Mon 15 Mar, 10:00')).toBeOnTheScreen();
-    await pressButton('Cancel and refund EGP 600');
+  });
+
+  test('cancels for the refund shown', async () => {
+    const { api } = await renderDetail({ now: TWO_DAYS_BEFORE });
+
+    await pressControl('Cancel booking');
+    await pressControl('Cancel and refund EGP 600');
 
     expect(api.callFunction).toHaveBeenCalledWith('cancelBooking', { bookingId: 'booking-1', expectedRefundEgp: 600 });
   });
@@ -120,8 +127,8 @@ describe('for the rider', () => {
   test("shows the server's refund after refund_changed", async () => {
     await renderDetail({ functions: { cancelBooking: { reason: 'refund_changed', details: { refundEgp: 0 } } } });
 
-    await pressButton('Cancel booking');
-    await pressButton('Cancel and refund EGP 1,200');
+    await pressControl('Cancel booking');
+    await pressControl('Cancel and refund EGP 1,200');
 
     expect(screen.getByText(/The refund has just changed/)).toBeOnTheScreen();
     expect(queryButton('Cancel without a refund')).toBeEnabled();
@@ -130,7 +137,7 @@ describe('for the rider', () => {
   test('offers a full refund one hour ahead once the provider is rejected', async () => {
     await renderDetail({ booking: { isProviderRejected: true }, now: ONE_HOUR_BEFORE });
 
-    await pressButton('Cancel booking');
+    await pressControl('Cancel booking');
 
     expect(queryButton('Cancel and refund EGP 1,200')).toBeEnabled();
   });
@@ -149,7 +156,7 @@ describe('for the rider', () => {
     });
     expect(screen.getByText('Thu 18 Mar, 10:00')).toBeOnTheScreen();
 
-    await pressButton('Withdraw request');
+    await pressControl('Withdraw request');
 
     expect(api.callFunction).toHaveBeenCalledWith('withdrawReschedule', { rescheduleRequestId: 'request-1' });
   });
@@ -167,7 +174,7 @@ describe('for the professional', () => {
   test('opens the scanner inside the scan window', async () => {
     const { onNavigate } = await renderDetail({ role: 'pro', now: ONE_HOUR_BEFORE });
 
-    await pressButton('Check in');
+    await pressControl('Check in');
 
     expect(onNavigate).toHaveBeenCalledWith('Scanner', undefined);
   });
@@ -175,7 +182,7 @@ describe('for the professional', () => {
   test('records the cash of a checked-in booking', async () => {
     const { api } = await renderDetail({ role: 'pro', booking: { status: 'checked_in' }, now: ONE_HOUR_BEFORE });
 
-    await pressButton('Cash received • EGP 4,800');
+    await pressControl('Cash received • EGP 4,800');
 
     expect(api.callFunction).toHaveBeenCalledWith('recordCashReceived', { bookingId: 'booking-1' });
   });
@@ -183,8 +190,8 @@ describe('for the professional', () => {
   test('cancels with a full refund one hour ahead', async () => {
     const { api } = await renderDetail({ role: 'pro', now: ONE_HOUR_BEFORE });
 
-    await pressButton('Cancel booking');
-    await pressButton('Cancel and refund EGP 1,200');
+    await pressControl('Cancel booking');
+    await pressControl('Cancel and refund EGP 1,200');
 
     expect(api.callFunction).toHaveBeenCalledWith('cancelBooking', { bookingId: 'booking-1', expectedRefundEgp: 1200 });
   });

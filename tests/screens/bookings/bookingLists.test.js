@@ -152,11 +152,8 @@ describe('BookingCacheSync', () => {
     ['loads no further page of sessions when the page ends after tomorrow', '2027-03-12T08:00:00Z', 0],
   ])('%s', async (_, lastStart, expectedCallCount) => {
     const { api } = await renderScreen(BookingCacheSync, { role: 'pro' });
-    const callIndex = api.subscribe.mock.calls.findIndex(([queryName]) => queryName === 'listProviderSessions');
-    const [, , observer] = api.subscribe.mock.calls[callIndex];
+    const loadMore = api.emitFullPage('listProviderSessions', [buildBooking({ start: new Date(lastStart) })]);
 
-    act(() => observer.onResult({ data: [buildBooking({ start: new Date(lastStart) })], hasMore: true }));
-
-    expect(api.subscribe.mock.results[callIndex].value.loadMore).toHaveBeenCalledTimes(expectedCallCount);
+    expect(loadMore).toHaveBeenCalledTimes(expectedCallCount);
   });
 });

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ReviewFormScreen } from '../../../app/bookings/ReviewFormScreen';
 import { buildBooking } from '../../support/builders';
 import { renderScreen } from '../../support/renderScreen';
+import { pressControl, typeText } from '../../support/userActions';
 
-const getTextField = () => screen.getByLabelText('Your review (optional)');
-const pressControl = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const TEXT_LABEL = 'Your review (optional)';
 
 function renderReviewForm({ booking, ...options } = {}) {
   return renderScreen(ReviewFormScreen, {
@@ -17,9 +17,9 @@ function renderReviewForm({ booking, ...options } = {}) {
 }
 
 async function publishReview(text) {
-  await pressControl('radio', '4 stars');
-  await act(async () => fireEvent.changeText(getTextField(), text));
-  await pressControl('button', 'Publish review');
+  await pressControl('4 stars', 'radio');
+  await typeText(TEXT_LABEL, text);
+  await pressControl('Publish review');
 }
 
 test('publishes the stars and the trimmed text', async () => {
@@ -37,7 +37,7 @@ test('publishes the stars and the trimmed text', async () => {
 test('publishes nothing without stars', async () => {
   const { api } = await renderReviewForm();
 
-  await pressControl('button', 'Publish review');
+  await pressControl('Publish review');
 
   expect(api.callFunction).not.toHaveBeenCalled();
 });
@@ -58,7 +58,7 @@ test('keeps the text after a failure', async () => {
   await publishReview('Very patient.');
 
   expect(screen.getByText(/We could not reach Bahari/)).toBeOnTheScreen();
-  expect(getTextField()).toHaveDisplayValue('Very patient.');
+  expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('Very patient.');
 });
 
 test('disables publishing offline', async () => {

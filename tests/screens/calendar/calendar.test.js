@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { CalendarScreen } from '../../../app/pro/calendar/CalendarScreen';
 import { buildProvider } from '../../support/builders';
-import { pressControl } from '../verification/pressControl';
+import { pressControl } from '../../support/userActions';
 import { AWAY_PROVIDER, INACTIVE_OFFER } from './fixtures';
 import { renderSupplyScreen } from './renderSupplyScreen';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { CalendarScreen } from '../../../app/pro/calendar/CalendarScreen';
-import { pressControl } from '../verification/pressControl';
+import { pressControl } from '../../support/userActions';
 import { AWAY_CONFLICT, AWAY_PROVIDER, BOOKED_SLOT, OPEN_SLOT, OVERLAPPING_SLOT } from './fixtures';
 import { renderSupplyScreen } from './renderSupplyScreen';
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { OfferEditorScreen } from '../../../app/pro/offers/OfferEditorScreen';
 import { buildProvider } from '../../support/builders';
-import { pressControl } from '../verification/pressControl';
+import { pressControl, typeText } from '../../support/userActions';
 import { buildActiveOffers } from './fixtures';
 import { renderSupplyScreen } from './renderSupplyScreen';
 
@@ -13,10 +13,6 @@ const DUPLICATE_PARAMS = { sourceOfferId: 'offer-3' };
 
 const renderEditor = (options) => renderSupplyScreen(OfferEditorScreen, options);
 const stubLocation = (result) => ({ getPosition: async () => result });
-
-async function typeText(label, text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 test('shows a skeleton while the offers load', async () => {
   await renderEditor({ queries: { listOffers: undefined } });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { OffersScreen } from '../../../app/pro/offers/OffersScreen';
 import { buildProvider } from '../../support/builders';
-import { pressControl } from '../verification/pressControl';
+import { pressControl } from '../../support/userActions';
 import { buildActiveOffers, INACTIVE_OFFER } from './fixtures';
 import { renderSupplyScreen } from './renderSupplyScreen';
 

@@ -1,17 +1,17 @@
 import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { AppState, View } from 'react-native';
 
 import { AppProviders } from '../../../app/AppProviders';
 import { PaymentScreen } from '../../../app/payment/PaymentScreen';
 import { createFakeServices } from '../../support/renderScreen';
+import { pressControl, typeText } from '../../support/userActions';
 import { buildHold, buildPayment } from './fixtures';
 
 const Stack = createNativeStackNavigator();
 const CLOCK_TWO_HOURS_AHEAD = new Date('2027-03-10T10:00:18Z');
 
-const pressControl = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Renders the screen above Tabs and SlotPicker, because leaving it and replacing its stack are under test. */
@@ -82,16 +82,16 @@ test("opens the gateway's page for the preselected card", async () => {
   const startPayment = { paymentRef: 'gateway-1', checkoutUrl: 'https://gateway.example.com/pay' };
   const { api, device } = await renderPayment({ functions: { startPayment } });
 
-  await pressControl('button', 'Pay EGP 1,200');
+  await pressControl('Pay EGP 1,200');
 
   expect(api.callFunction).toHaveBeenCalledWith('startPayment', { bookingId: 'booking-1', method: 'card' });
   expect(device.openBrowser).toHaveBeenCalledWith('https://gateway.example.com/pay');
 });
 
 async function payByWallet(typedNumber) {
-  await pressControl('radio', 'Mobile wallet');
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Wallet number'), typedNumber));
-  await pressControl('button', 'Pay EGP 1,200');
+  await pressControl('Mobile wallet', 'radio');
+  await typeText('Wallet number', typedNumber);
+  await pressControl('Pay EGP 1,200');
 }
 
 test('normalises a wallet number typed with a country code and spaces', async () => {
@@ -126,7 +126,7 @@ test('resumes the waiting state of a pending wallet payment', async () => {
 test('returns from the waiting state to the payment methods', async () => {
   await renderPayment({ payments: [buildPayment()] });
 
-  await pressControl('button', 'Pay another way');
+  await pressControl('Pay another way');
 
   expect(screen.getByRole('radio', { name: 'Mobile wallet' })).toBeOnTheScreen();
 });
@@ -155,12 +155,17 @@ test('checks the payment at once on return to the foreground', async () => {
   expect(api.callFunction.mock.calls).toEqual([['confirmPayment', { bookingId: 'booking-1' }]]);
 });
 
-test("closes the gateway's page and offers a retry after a decline", async () => {
+test("closes the gateway's page after a decline", async () => {
   const { api, device } = await renderPayment({ payments: [buildPayment()] });
 
   act(() => api.emitQueryResult('listPayments', [buildPayment({ status: 'failed' })]));
 
   expect(device.dismissBrowser).toHaveBeenCalledTimes(1);
+});
+
+test('offers a retry after a decline', async () => {
+  await renderPayment({ payments: [buildPayment({ status: 'failed' })] });
+
   expect(screen.getByText('Your payment was declined')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay EGP 1,200' })).toBeEnabled();
 });
@@ -194,7 +199,7 @@ test('asks for push permission after a successful payment', async () => {
 test('leads from an expired hold back to the slot picker', async () => {
   const { listRouteNames } = await renderPayment({ booking: { status: 'expired' } });
 
-  await pressControl('button', 'Choose another time');
+  await pressControl('Choose another time');
 
   expect(listRouteNames()).toEqual(['Tabs', 'SlotPicker']);
 });
@@ -202,7 +207,7 @@ test('leads from an expired hold back to the slot picker', async () => {
 test('shows the ended hold when startPayment refuses with hold_expired', async () => {
   await renderPayment({ functions: { startPayment: { reason: 'hold_expired' } } });
 
-  await pressControl('button', 'Pay EGP 1,200');
+  await pressControl('Pay EGP 1,200');
 
   expect(screen.getByText('Your hold has ended')).toBeOnTheScreen();
 });
@@ -222,8 +227,8 @@ test('tells the rider that a late payment was refunded', async () => {
 test('leaves without releasing the hold when the rider keeps it', async () => {
   const { api, listRouteNames } = await renderPayment();
 
-  await pressControl('button', 'Back');
-  await pressControl('button', 'Keep the hold and leave');
+  await pressControl('Back');
+  await pressControl('Keep the hold and leave');
 
   expect(api.callFunction).not.toHaveBeenCalled();
   expect(listRouteNames()).toEqual(['Tabs', 'SlotPicker']);
@@ -235,8 +240,8 @@ test.each([
 ])('%s', async (_, bookingStatus, expectedRouteName) => {
   const { api, listRouteNames } = await renderPayment({ functions: { releaseHold: { bookingStatus } } });
 
-  await pressControl('button', 'Back');
-  await pressControl('button', 'Release the hold');
+  await pressControl('Back');
+  await pressControl('Release the hold');
 
   expect(api.callFunction).toHaveBeenCalledWith('releaseHold', { bookingId: 'booking-1' });
   expect(listRouteNames().at(-1)).toBe(expectedRouteName);

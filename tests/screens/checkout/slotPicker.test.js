@@ -5,10 +5,10 @@ import { RescheduleScreen } from '../../../app/search/slots/RescheduleScreen';
 import { SlotPickerScreen } from '../../../app/search/slots/SlotPickerScreen';
 import { buildBooking, buildOffer, buildProvider } from '../../support/builders';
 import { renderScreen } from '../../support/renderScreen';
+import { pressControl } from '../../support/userActions';
 import { buildHold, buildSlotAt, buildSupplyQueries, DEFAULT_SLOTS } from './fixtures';
 
 const getPayButton = () => screen.getByRole('button', { name: /^Pay deposit/ });
-const pressControl = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
 function SlotPickerWithSearch(props) {
   return (
@@ -82,7 +82,7 @@ describe('SlotPickerScreen', () => {
   test('shows 6,000, 1,200 and 4,800 for two riders at 3,000', async () => {
     await renderSlotPicker();
 
-    await pressControl('button', 'Riders: increase');
+    await pressControl('Riders: increase');
 
     expect(screen.getByText('EGP 6,000')).toBeOnTheScreen();
     expect(screen.getByText('EGP 1,200')).toBeOnTheScreen();
@@ -92,7 +92,7 @@ describe('SlotPickerScreen', () => {
   test('says so when the chosen time lowers the rider count', async () => {
     await renderSlotPicker({ params: { riders: 2 } });
 
-    await pressControl('radio', '13:00, 1 place');
+    await pressControl('13:00, 1 place', 'radio');
 
     expect(screen.getByText('Only 1 place left at this time')).toBeOnTheScreen();
     expect(getPayButton()).toHaveTextContent('Pay deposit • EGP 600');
@@ -139,7 +139,7 @@ describe('SlotPickerScreen', () => {
       functions: { createHold: { bookingId: 'booking-1' } },
     });
 
-    await pressControl('button', /^Pay deposit/);
+    await pressControl(/^Pay deposit/);
 
     expect(api.callFunction).toHaveBeenCalledWith('createHold', {
       requestId: expect.any(String),
@@ -157,8 +157,8 @@ describe('SlotPickerScreen', () => {
   ])('%s', async (_, createHold, expectedIdCount) => {
     const { api } = await renderSlotPicker({ functions: { createHold } });
 
-    await pressControl('button', /^Pay deposit/);
-    await pressControl('button', /^Pay deposit/);
+    await pressControl(/^Pay deposit/);
+    await pressControl(/^Pay deposit/);
 
     expect(api.callFunction).toHaveBeenCalledTimes(2);
     expect(new Set(api.callFunction.mock.calls.map(([, input]) => input.requestId)).size).toBe(expectedIdCount);
@@ -167,7 +167,7 @@ describe('SlotPickerScreen', () => {
   test('shows the new price after price_changed', async () => {
     const { api } = await renderSlotPicker({ functions: { createHold: { reason: 'price_changed' } } });
 
-    await pressControl('button', /^Pay deposit/);
+    await pressControl(/^Pay deposit/);
     act(() => api.emitQueryResult('getOffer', buildOffer({ priceEgp: 3500 })));
 
     expect(screen.getByText(/The price has just changed/)).toBeOnTheScreen();
@@ -176,9 +176,9 @@ describe('SlotPickerScreen', () => {
 
   test('sends a guest to Welcome and keeps the selection after sign-in', async () => {
     const { api, onNavigate } = await renderSlotPicker({ role: null });
-    await pressControl('radio', '13:00, 1 place');
+    await pressControl('13:00, 1 place', 'radio');
 
-    await pressControl('button', /^Pay deposit/);
+    await pressControl(/^Pay deposit/);
     await act(async () => api.emitSession({ uid: 'rider-1', role: 'rider' }));
 
     expect(onNavigate).toHaveBeenCalledWith('Welcome', undefined);
@@ -188,7 +188,7 @@ describe('SlotPickerScreen', () => {
   test('resumes an unpaid hold of the same offer', async () => {
     const { onNavigate } = await renderSlotPicker({ queries: { listCurrentBookings: [buildHold()] } });
 
-    await pressControl('button', /Finish your booking/);
+    await pressControl(/Finish your booking/);
 
     expect(onNavigate).toHaveBeenCalledWith('Payment', { bookingId: 'booking-1' });
   });
@@ -216,7 +216,7 @@ describe('RescheduleScreen', () => {
   test('requests a slot of the same offer at the booked total', async () => {
     const { api, onNavigate } = await renderReschedule();
 
-    await pressControl('button', 'Send request');
+    await pressControl('Send request');
 
     expect(api.callFunction).toHaveBeenCalledWith('requestReschedule', {
       bookingId: 'booking-1',
@@ -229,7 +229,7 @@ describe('RescheduleScreen', () => {
   test('disables the current slot and a slot with too few seats', async () => {
     await renderReschedule();
 
-    await pressControl('button', 'Tuesday 16 March');
+    await pressControl('Tuesday 16 March');
 
     expect(screen.getByRole('radio', { name: '10:00, Your time' })).toBeDisabled();
     expect(screen.getByRole('radio', { name: '13:00, 1 place' })).toBeDisabled();

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { DashboardScreen } from '../../../app/pro/dashboard/DashboardScreen';
 import { buildProvider } from '../../support/builders';
 import { renderScreen } from '../../support/renderScreen';
-import { pressControl } from '../verification/pressControl';
+import { pressControl } from '../../support/userActions';
 import { AFTERNOON_BOOKING, DASHBOARD_QUERIES, MORNING_BOOKING, RESCHEDULE_REQUEST, SESSION_MORNING } from './fixtures';
 
 // FlatList renders in batches on a timer, which would otherwise fire outside act().
@@ -58,14 +58,19 @@ describe('states', () => {
     expect(screen.getByText('No sessions today')).toBeOnTheScreen();
   });
 
-  test('keeps the sessions and disables every write when offline', async () => {
+  test('keeps the sessions when offline', async () => {
     const { device } = await renderDashboard();
     await act(async () => device.network.setConnected(false));
     expect(screen.getByText('Lena • 2 riders')).toBeOnTheScreen();
-    for (const name of ['Check in', 'Weather call', 'Accept', 'Decline', 'No-show', 'Yes, they came']) {
-      expect(screen.getByLabelText(name)).toBeDisabled();
-    }
   });
+
+  test.each(['Check in', 'Weather call', 'Accept', 'Decline', 'No-show', 'Yes, they came'])(
+    'disables "%s" offline',
+    async (name) => {
+      await renderDashboard({}, { isOffline: true });
+      expect(screen.getByLabelText(name)).toBeDisabled();
+    },
+  );
 
   test.each([
     ['Notices', 'Notices', undefined],

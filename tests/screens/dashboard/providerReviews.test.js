@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ProviderReviewsScreen } from '../../../app/pro/reviews/ProviderReviewsScreen';
 import { buildProvider, buildReview, NOW } from '../../support/builders';
 import { renderScreen } from '../../support/renderScreen';
-import { pressControl } from '../verification/pressControl';
+import { pressControl, typeText } from '../../support/userActions';
 
 jest.useFakeTimers();
 
@@ -14,7 +14,7 @@ function renderReviews(listReviews, options) {
 
 async function typeReply(text) {
   await pressControl('Reply');
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Your reply'), text));
+  await typeText('Your reply', text);
 }
 
 test('shows a skeleton while the reviews load', async () => {

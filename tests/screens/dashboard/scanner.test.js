@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ScannerScreen } from '../../../app/pro/checkIn/ScannerScreen';
 import { renderScreen } from '../../support/renderScreen';
-import { pressControl } from '../verification/pressControl';
+import { pressControl, typeText } from '../../support/userActions';
 import { MORNING_BOOKING, QR_PAYLOAD } from './fixtures';
 
 jest.useFakeTimers();
@@ -28,7 +28,7 @@ async function scanPayloads(...payloads) {
 }
 
 async function submitTypedCode(code) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Check-in code'), code));
+  await typeText('Check-in code', code);
   await pressControl('Check in');
 }
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { SessionHistoryScreen } from '../../../app/pro/history/SessionHistoryScreen';
 import { renderScreen } from '../../support/renderScreen';
-import { pressControl } from '../verification/pressControl';
+import { pressControl } from '../../support/userActions';
 import { AFTERNOON_BOOKING, SESSION_MORNING, UNSCANNED_BOOKING } from './fixtures';
 
 jest.useFakeTimers();

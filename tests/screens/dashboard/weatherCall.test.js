@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { WeatherCallScreen } from '../../../app/pro/weather/WeatherCallScreen';
 import { renderScreen } from '../../support/renderScreen';
-import { pressControl } from '../verification/pressControl';
+import { pressControl } from '../../support/userActions';
 import { AFTERNOON_BOOKING, MORNING_BOOKING, SESSION_MORNING, WEATHER_QUERIES } from './fixtures';
 
 jest.useFakeTimers();

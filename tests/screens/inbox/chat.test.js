@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { buildBooking, buildUser, NOW } from '../../support/builders';
-import { pressControl } from '../verification/pressControl';
+import { pressControl } from '../../support/userActions';
 import { buildMessage, buildThread } from './fixtures';
 import { renderChat } from './renderChat';
 

@@ -9,7 +9,7 @@ import { useUnreadNoticeCount } from '../../../app/notices/useUnreadNoticeCount'
 import { ReportQueueScreen } from '../../../app/verifier/reports/ReportQueueScreen';
 import { NOTICE_PARAMS } from '../../../functions/domain/notices';
 import { renderScreen } from '../../support/renderScreen';
-import { pressControl } from '../verification/pressControl';
+import { pressControl } from '../../support/userActions';
 import { buildNotice, buildReport, buildThread } from './fixtures';
 
 // FlatList renders in batches on a timer, which would otherwise fire outside act().
@@ -73,13 +73,11 @@ describe.each([
 
   test('loads the next page at the end of the list', async () => {
     const { api } = await renderList(undefined);
-    const callIndex = api.subscribe.mock.calls.findIndex(([name]) => name === queryName);
-    const [, , observer] = api.subscribe.mock.calls[callIndex];
-    act(() => observer.onResult({ data: [item], hasMore: true }));
+    const loadMore = api.emitFullPage(queryName, [item]);
 
     fireEvent(screen.getByText(itemText), 'endReached');
 
-    expect(api.subscribe.mock.results[callIndex].value.loadMore).toHaveBeenCalledTimes(1);
+    expect(loadMore).toHaveBeenCalledTimes(1);
   });
 });
 

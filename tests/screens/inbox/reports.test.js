@@ -1,17 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ReportSheet } from '../../../app/reports/ReportSheet';
 import { ReportDetailScreen } from '../../../app/verifier/reports/ReportDetailScreen';
 import { renderScreen } from '../../support/renderScreen';
-import { pressControl } from '../verification/pressControl';
+import { pressControl, typeText } from '../../support/userActions';
 import { buildReport } from './fixtures';
 
 // A sheet slides in on a timer, which would otherwise fire outside act().
 jest.useFakeTimers();
-
-async function fillField(label, text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 describe('ReportSheet', () => {
   async function renderSheet(options) {
@@ -22,7 +18,7 @@ describe('ReportSheet', () => {
 
   async function fillReport() {
     await pressControl('The coach did not come', 'radio');
-    await fillField('What happened? (optional)', 'I waited an hour.');
+    await typeText('What happened? (optional)', 'I waited an hour.');
   }
 
   test('sends the category and the details, and confirms it', async () => {
@@ -144,7 +140,7 @@ describe('ReportDetailScreen', () => {
     const { api } = await renderReport(buildReport());
 
     await chooseAction('Reject the professional');
-    await fillField('Reason', 'Repeated spam.');
+    await typeText('Reason', 'Repeated spam.');
     await pressControl('Reject and remove from search');
 
     expect(api.callFunction).toHaveBeenCalledWith('resolveReport', {

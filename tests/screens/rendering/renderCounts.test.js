@@ -1,12 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ChatListScreen } from '../../../app/chat/ChatListScreen';
 import { PaymentScreen } from '../../../app/payment/PaymentScreen';
 import { renderScreen } from '../../support/renderScreen';
+import { pressControl, typeText } from '../../support/userActions';
 import { buildHold } from '../checkout/fixtures';
 import { buildMessage, buildThread } from '../inbox/fixtures';
 import { renderChat } from '../inbox/renderChat';
-import { pressControl, renderSearch } from '../search/renderSearch';
+import { renderSearch } from '../search/renderSearch';
 import { setUpTextProfiler } from './setUpTextProfiler';
 
 const listRenderedTexts = setUpTextProfiler();
@@ -54,7 +55,7 @@ describe('in a chat', () => {
 
   test('a sent message renders only itself', async () => {
     await renderChat({ listMessages: buildMessages(3, 2, 1) });
-    await act(async () => fireEvent.changeText(screen.getByLabelText('Write a message'), 'Message 4'));
+    await typeText('Write a message', 'Message 4');
 
     const messages = await listRenderedMessages(() => fireEvent.press(screen.getByRole('button', { name: 'Send' })));
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { listProviderNames, listSubscriptionParams, listTexts, pressControl, renderSearch } from './renderSearch';
+import { pressControl } from '../../support/userActions';
+import { listProviderNames, listSubscriptionParams, listTexts, renderSearch } from './renderSearch';
 
 const NEAR_SAFAGA = { status: 'granted', position: { lat: 26.77, lng: 33.938 } };
 

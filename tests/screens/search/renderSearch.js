@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { HomeScreen } from '../../../app/search/HomeScreen';
 import { ProviderProfileScreen } from '../../../app/search/profile/ProviderProfileScreen';
@@ -59,10 +59,6 @@ export function renderSearch(routeName, { queries, ...options } = {}) {
     );
   }
   return renderScreen(SearchNavigator, { queries: { listListings: LISTINGS, ...queries }, ...options });
-}
-
-export async function pressControl(name, role = 'button') {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
 }
 
 export function listTexts(pattern) {

@@ -1,10 +1,7 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
-import { listProviderNames, listSubscriptionParams, pressControl, renderSearch } from './renderSearch';
-
-async function typePrice(label, text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
+import { pressControl, typeText } from '../../support/userActions';
+import { listProviderNames, listSubscriptionParams, renderSearch } from './renderSearch';
 
 async function filterByLanguage(endonym) {
   await pressControl('Language');
@@ -135,7 +132,7 @@ describe('FilterSheet', () => {
   });
 
   test.each(['٢٥٠٠', '2,500', '2.500', '2 500'])('reads the typed price "%s" as 2500', async (text) => {
-    await typePrice('Maximum (EGP)', text);
+    await typeText('Maximum (EGP)', text);
 
     await pressControl('Show 1 coach');
 
@@ -147,8 +144,8 @@ describe('FilterSheet', () => {
     ['cheap', '', 'Enter a number.'],
     ['4.000', '3000', 'The maximum is below the minimum.'],
   ])('refuses the price range "%s" to "%s" with "%s"', async (minText, maxText, expectedMessage) => {
-    await typePrice('Minimum (EGP)', minText);
-    await typePrice('Maximum (EGP)', maxText);
+    await typeText('Minimum (EGP)', minText);
+    await typeText('Maximum (EGP)', maxText);
 
     await pressControl('Show coaches');
 

@@ -3,8 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DocumentReviewScreen } from '../../../app/verifier/providers/DocumentReviewScreen';
 import { buildProvider } from '../../support/builders';
 import { renderScreen } from '../../support/renderScreen';
+import { pressControl, typeText } from '../../support/userActions';
 import { buildAuditEntry, buildDocument, buildPendingProvider, buildRequiredDocuments } from './fixtures';
-import { pressControl } from './pressControl';
 
 const VERIFIED_QUERIES = { getProvider: buildProvider(), listDocuments: buildRequiredDocuments('approved') };
 const DOCUMENTS_WITH_PENDING_ID = [buildDocument({ status: 'approved' }), buildDocument({ kind: 'id' })];
@@ -34,10 +34,6 @@ function listCalls(api, functionName) {
 
 function listViewerUrls() {
   return screen.getAllByTestId('DocumentViewer').map((viewer) => viewer.props.url);
-}
-
-function typeText(label, text) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 async function fillCertificate() {

@@ -1,17 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ProfileEditorScreen } from '../../../app/pro/profile/ProfileEditorScreen';
 import { buildProvider } from '../../support/builders';
 import { renderScreen } from '../../support/renderScreen';
+import { pressControl, typeText } from '../../support/userActions';
 import { buildNewProvider } from './fixtures';
-import { pressControl } from './pressControl';
 
 function renderEditor(provider, options) {
   return renderScreen(ProfileEditorScreen, { role: 'pro', queries: { getProvider: provider }, ...options });
-}
-
-function typeName(text) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText('Name riders see'), text));
 }
 
 test('shows a skeleton while the profile loads', async () => {
@@ -44,7 +40,7 @@ test('requires a spot and a language in an empty profile', async () => {
 test('saves only the normalised profile fields', async () => {
   const { api } = await renderEditor(buildNewProvider());
 
-  await typeName('  North Lagoon ');
+  await typeText('Name riders see', '  North Lagoon ');
   await pressControl('School', 'radio');
   await pressControl('Instructors: increase');
   await pressControl('Safaga', 'checkbox');
@@ -65,7 +61,7 @@ test('keeps the input after a failed save', async () => {
   const { api } = await renderEditor(buildProvider());
   api.updateProviderProfile.mockRejectedValue({ reason: 'offline' });
 
-  await typeName('Salma Hassan');
+  await typeText('Name riders see', 'Salma Hassan');
   await pressControl('Save profile');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/could not reach Bahari/);
@@ -82,7 +78,7 @@ test('locks the type after submission and says why', async () => {
 test('previews unsaved changes', async () => {
   await renderEditor(buildProvider());
 
-  await typeName('Salma Hassan');
+  await typeText('Name riders see', 'Salma Hassan');
   await pressControl('Preview');
 
   expect(screen.getByText('Salma Hassan')).toBeOnTheScreen();

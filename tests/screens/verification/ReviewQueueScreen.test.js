@@ -3,8 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ReviewQueueScreen } from '../../../app/verifier/providers/ReviewQueueScreen';
 import { buildProvider, NOW } from '../../support/builders';
 import { renderScreen } from '../../support/renderScreen';
+import { pressControl } from '../../support/userActions';
 import { buildNewProvider, buildPendingProvider } from './fixtures';
-import { pressControl } from './pressControl';
 
 // FlatList renders in batches on a timer, which would otherwise fire outside act().
 jest.useFakeTimers();
@@ -74,13 +74,11 @@ test.each([
 
 test('loads the next page at the end of the list', async () => {
   const { api } = await renderQueue(undefined);
-  const callIndex = api.subscribe.mock.calls.findIndex(([queryName]) => queryName === 'listReviewQueue');
-  const [, , observer] = api.subscribe.mock.calls[callIndex];
-  act(() => observer.onResult({ data: [buildPendingProvider()], hasMore: true }));
+  const loadMore = api.emitFullPage('listReviewQueue', [buildPendingProvider()]);
 
   fireEvent(screen.getByText('Salma H.'), 'endReached');
 
-  expect(api.subscribe.mock.results[callIndex].value.loadMore).toHaveBeenCalledTimes(1);
+  expect(loadMore).toHaveBeenCalledTimes(1);
 });
 
 test('opens the review of the pressed provider', async () => {

@@ -3,8 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { VerificationScreen } from '../../../app/pro/verification/VerificationScreen';
 import { buildProvider } from '../../support/builders';
 import { renderScreen } from '../../support/renderScreen';
+import { pressControl } from '../../support/userActions';
 import { buildDocument, buildNewProvider, buildPendingProvider, buildRequiredDocuments } from './fixtures';
-import { pressControl } from './pressControl';
+
+jest.useFakeTimers();
 
 const FILE = { uri: 'file:///iko.pdf', name: 'iko.pdf', size: 2048, mime: 'application/pdf' };
 
@@ -92,6 +94,15 @@ describe('uploads', () => {
 
     expect(screen.getByText('Not uploaded')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Upload certificate' })).toBeEnabled();
+  });
+
+  test('closes the source sheet once the picker has been dismissed', async () => {
+    await renderVerification();
+    await pickFile();
+
+    await act(() => jest.advanceTimersByTimeAsync(700));
+
+    expect(screen.queryByText('Choose a PDF or file')).toBeNull();
   });
 
   test('a retry sends the same file again', async () => {
