@@ -1,9 +1,11 @@
+import { use } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
 import { useLocalization } from '../context/LocalizationContext';
 import { useTheme } from '../context/ThemeContext';
 import { AsyncContent } from './AsyncContent';
+import { BodyInsetContext } from './Screen';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
 import { useStatusBarBackdrop } from './useStatusBarBackdrop';
 
@@ -28,6 +30,7 @@ export function AsyncList({
   const { colors } = useTheme();
   const { t } = useLocalization();
   const { scrollProps, backdrop } = useStatusBarBackdrop(isEdgeToEdge);
+  const paddingBottom = use(BodyInsetContext) + SPACING.lg;
   const isReady = state.status === 'ready';
   const hasMore = isReady && state.hasMore;
   const listFooter = (
@@ -60,7 +63,12 @@ export function AsyncList({
         onEndReached={hasMore ? () => state.loadMore() : undefined}
         onEndReachedThreshold={0.5}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, isEdgeToEdge && styles.edgeToEdge, contentContainerStyle]}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom },
+          isEdgeToEdge && styles.edgeToEdge,
+          contentContainerStyle,
+        ]}
         {...scrollProps}
         {...listProps}
       />
@@ -70,7 +78,7 @@ export function AsyncList({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   edgeToEdge: { paddingHorizontal: 0, paddingTop: 0 },
   placeholder: { flexGrow: 1 },
   pagingIndicator: { padding: SPACING.lg },

@@ -21,15 +21,12 @@ export function ConfirmationSheet({
 }) {
   const { t } = useLocalization();
 
-  function closeUnlessLoading() {
-    if (!isLoading) onClose();
-  }
-
   return (
     <Sheet
       isVisible={isVisible}
       title={title}
-      onClose={closeUnlessLoading}
+      isBusy={isLoading}
+      onClose={onClose}
       footer={
         <>
           {error ? <Banner tone="danger" message={error} /> : null}

@@ -1,11 +1,16 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { createContext } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import { FormScrollView } from './FormScrollView';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
 import { useStatusBarBackdrop } from './useStatusBarBackdrop';
+
+/** The bottom inset that a self-scrolling body adds to its content, so that it scrolls under the home indicator. */
+export const BodyInsetContext = createContext(0);
 
 /**
  * A scrollable body is padded and spaces its children. Pass `isScrollable={false}` for a body that scrolls itself, such
@@ -27,9 +32,10 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { scrollProps, backdrop } = useStatusBarBackdrop(isEdgeToEdge);
-  const bodyInset = footer ? 0 : insets.bottom;
+  const bottomInset = footer ? 0 : insets.bottom;
+  const bodyInset = isEdgeToEdge && banner ? 0 : bottomInset;
   const bannerSlot = banner ? (
-    <View style={[styles.banner, isEdgeToEdge && { bottom: bodyInset }]}>{banner}</View>
+    <View style={[styles.banner, isEdgeToEdge && { paddingBottom: bottomInset }]}>{banner}</View>
   ) : null;
 
   return (
@@ -37,10 +43,9 @@ export function Screen({
       {header}
       {isEdgeToEdge ? null : bannerSlot}
       {isScrollable ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
           {...scrollProps}
-          keyboardShouldPersistTaps="handled"
           refreshControl={
             onRefresh ? <ThemedRefreshControl isRefreshing={isRefreshing} onRefresh={onRefresh} /> : undefined
           }
@@ -52,9 +57,11 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
-        <View style={[styles.fixedBody, { paddingBottom: bodyInset }, contentStyle]}>{children}</View>
+        <View style={styles.fixedBody}>
+          <BodyInsetContext value={bodyInset}>{children}</BodyInsetContext>
+        </View>
       )}
       {backdrop}
       {isEdgeToEdge ? bannerSlot : null}

@@ -1,57 +1,16 @@
-import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createContext, use, useLayoutEffect, useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { MIN_TARGET_SIZE, RADII, SPACING } from '../constants/theme';
-import { useLocalization } from '../context/LocalizationContext';
-import { useTheme } from '../context/ThemeContext';
 import { DirectionView } from './DirectionView';
-import { KeyboardSafeView } from './KeyboardSafeView';
-import { SectionHeader } from './SectionHeader';
-import { Text } from './Text';
-import { useSheetMotion } from './useSheetMotion';
+import { SheetPanel } from './SheetPanel';
 
-function SheetPanel({ title, subtitle, action, footer, onClose, children }) {
-  const { colors } = useTheme();
-  const { t } = useLocalization();
-  const insets = useSafeAreaInsets();
-  const { translateY, scrimOpacity, panHandlers } = useSheetMotion(onClose);
+const SetNestedPanelContext = createContext(null);
 
-  return (
-    <KeyboardSafeView>
-      <Animated.View style={[StyleSheet.absoluteFill, { opacity: scrimOpacity, backgroundColor: colors.scrim }]} />
-      <Pressable
-        role="button"
-        aria-label={t('common.close')}
-        onPress={() => onClose()}
-        style={[styles.scrim, { minHeight: insets.top + MIN_TARGET_SIZE }]}
-      />
-      <Animated.View
-        onAccessibilityEscape={onClose}
-        style={[
-          styles.panel,
-          { paddingBottom: insets.bottom + SPACING.md, backgroundColor: colors.surface, transform: [{ translateY }] },
-        ]}
-      >
-        <View style={styles.header} {...panHandlers}>
-          <View style={[styles.handle, { backgroundColor: colors.border }]} />
-          {title ? <SectionHeader title={title} action={action} style={styles.title} /> : null}
-          {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
-        </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.body}
-        >
-          {children}
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </Animated.View>
-    </KeyboardSafeView>
-  );
-}
+function SheetModal({ isVisible, hasExitAnimation, title, onClose, children }) {
+  const [nestedPanelProps, setNestedPanelProps] = useState(null);
+  const topPanelProps = nestedPanelProps ?? { title, onClose };
 
-/** A bottom sheet with `title`, `subtitle`, a header `action` (`{ label, onPress }`), a scrolling body and a `footer`. */
-export function Sheet({ isVisible = true, hasExitAnimation = true, onClose, ...panelProps }) {
   return (
     <Modal
       visible={isVisible}
@@ -59,27 +18,54 @@ export function Sheet({ isVisible = true, hasExitAnimation = true, onClose, ...p
       statusBarTranslucent
       navigationBarTranslucent
       animationType={hasExitAnimation ? 'fade' : 'none'}
-      aria-label={panelProps.title}
-      onRequestClose={() => onClose()}
+      aria-label={topPanelProps.title}
+      onRequestClose={topPanelProps.onClose}
     >
       {/* The modal covers the tab bar, so it measures its own insets. */}
       <SafeAreaProvider>
         <DirectionView>
-          <SheetPanel onClose={onClose} {...panelProps} />
+          <View aria-hidden={Boolean(nestedPanelProps)} collapsable={false} style={StyleSheet.absoluteFill}>
+            <SetNestedPanelContext value={setNestedPanelProps}>{children}</SetNestedPanelContext>
+          </View>
+          {nestedPanelProps ? <SheetPanel {...nestedPanelProps} /> : null}
         </DirectionView>
       </SafeAreaProvider>
     </Modal>
   );
 }
 
-const GUTTER = 20;
+/** Draws in the enclosing sheet's Modal: when two stacked Modals unmount together, iOS leaves the lower one presented. */
+function NestedSheet(panelProps) {
+  const setNestedPanelProps = use(SetNestedPanelContext);
 
-const styles = StyleSheet.create({
-  scrim: { flexGrow: 1, outlineWidth: 0, outlineStyle: 'solid' },
-  panel: { flexShrink: 1, borderTopStartRadius: RADII.sheet, borderTopEndRadius: RADII.sheet },
-  header: { minHeight: SPACING.xl, paddingHorizontal: GUTTER },
-  handle: { alignSelf: 'center', width: 40, height: 4, marginVertical: SPACING.sm, borderRadius: RADII.pill },
-  title: { minHeight: MIN_TARGET_SIZE },
-  body: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
-});
+  useLayoutEffect(() => {
+    setNestedPanelProps(panelProps);
+    return () => setNestedPanelProps(null);
+  }, [panelProps, setNestedPanelProps]);
+
+  return null;
+}
+
+/**
+ * A bottom sheet with `title`, `subtitle`, a header `action` (`{ label, onPress }`), a scrolling body and a `footer`.
+ * The user cannot close it while `isBusy`. It may contain one other visible Sheet.
+ */
+export function Sheet({ isVisible = true, hasExitAnimation = true, isBusy, onClose, ...panelProps }) {
+  const isNested = use(SetNestedPanelContext) !== null;
+
+  function closeUnlessBusy() {
+    if (!isBusy) onClose();
+  }
+
+  if (isNested) return isVisible ? <NestedSheet onClose={closeUnlessBusy} {...panelProps} /> : null;
+  return (
+    <SheetModal
+      isVisible={isVisible}
+      hasExitAnimation={hasExitAnimation}
+      title={panelProps.title}
+      onClose={closeUnlessBusy}
+    >
+      <SheetPanel onClose={closeUnlessBusy} {...panelProps} />
+    </SheetModal>
+  );
+}

@@ -5,7 +5,7 @@ import { FONT_FAMILIES, RADII, SPACING, TYPOGRAPHY } from '../constants/theme';
 import { useLocalization } from '../context/LocalizationContext';
 import { useTheme } from '../context/ThemeContext';
 import { FieldMessage } from './FieldMessage';
-import { Icon } from './Icon';
+import { useScrollAboveKeyboard } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -22,12 +22,10 @@ export function TextField({
   value,
   error,
   hint,
-  icon,
   isSecure,
   isLtr,
   multiline,
   characterLimit,
-  onFocus,
   onBlur,
   style,
   inputStyle,
@@ -38,16 +36,12 @@ export function TextField({
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const fieldRef = useScrollAboveKeyboard(isFocused);
   useImperativeHandle(ref, () => inputRef.current);
 
   const scriptEdge = value && !isLtr && !isSecure ? getScriptEdge(value) : undefined;
   const alignmentStyle = getTextAlignmentStyle(scriptEdge ?? getLayoutEdge('start', isRtl));
   const validBorderColor = isFocused ? colors.primary : colors.border;
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -55,7 +49,7 @@ export function TextField({
   }
 
   return (
-    <Stack gap="xs" style={style}>
+    <Stack ref={fieldRef} gap="xs" style={style}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -65,7 +59,6 @@ export function TextField({
           { backgroundColor: colors.surface, borderColor: error ? colors.danger : validBorderColor },
         ]}
       >
-        {icon ? <Icon name={icon} color="textMuted" /> : null}
         <Stack flex={1}>
           <Row gap="sm" justify="between">
             <Text variant="caption" color={isFocused ? 'primary' : 'textMuted'}>
@@ -93,7 +86,7 @@ export function TextField({
             keyboardAppearance={isDark ? 'dark' : 'light'}
             placeholderTextColor={colors.textMuted}
             maxFontSizeMultiplier={2}
-            onFocus={handleFocus}
+            onFocus={() => setIsFocused(true)}
             onBlur={handleBlur}
             style={[
               styles.input,

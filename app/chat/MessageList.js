@@ -68,5 +68,5 @@ export function MessageList({ ref, query, outbox, counterpartName, isClosed, onR
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingVertical: SPACING.lg },
+  content: { gap: SPACING.sm, paddingTop: SPACING.lg },
 });

@@ -8,13 +8,12 @@ export function FormSheet({ form, onClose, children, ...sheetProps }) {
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
 
   function requestClose() {
-    if (form.submission.isRunning) return;
     if (form.isDirty) setIsDiscardOpen(true);
     else onClose();
   }
 
   return (
-    <Sheet onClose={requestClose} {...sheetProps}>
+    <Sheet isBusy={form.submission.isRunning} onClose={requestClose} {...sheetProps}>
       {children}
       <DiscardChangesSheet isVisible={isDiscardOpen} onConfirm={onClose} onClose={() => setIsDiscardOpen(false)} />
     </Sheet>

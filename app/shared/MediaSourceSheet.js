@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { Fragment, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
 import { Banner, Divider, ListRow, Sheet } from '../../components';
@@ -13,8 +13,11 @@ const PHOTO_SOURCES = [
 ];
 const DOCUMENT_SOURCES = [...PHOTO_SOURCES, { pickerName: 'pickDocument', icon: 'document-attach-outline' }];
 
+// expo-image-picker resolves before its dismissal ends, and until then iOS cannot dismiss the sheet below it.
+const PICKER_DISMISSAL_MS = 700;
+
 /**
- * Lets the user pick a file, and calls `onClose` and then `onPick(file)`. It stays open until then, because iOS
+ * Lets the user pick a file, and calls `onPick(file)` and then `onClose`. It stays open until then, because iOS
  * dismisses a picker together with the modal that presented it, and so that a refused file can be replaced at once.
  */
 export function MediaSourceSheet({ title, isDocument, onPick, onClose }) {
@@ -26,10 +29,16 @@ export function MediaSourceSheet({ title, isDocument, onPick, onClose }) {
     setPickerStatus(null);
     const { status, file } = await device.pickers[pickerName]();
     setPickerStatus(status);
-    if (status !== 'picked') return;
-    onClose();
-    onPick(file);
+    if (status === 'picked') onPick(file);
   });
+  const isBusy = picking.isRunning || pickerStatus === 'picked';
+  const closeSheet = useEffectEvent(() => onClose());
+
+  useEffect(() => {
+    if (pickerStatus !== 'picked') return undefined;
+    const timer = setTimeout(() => closeSheet(), PICKER_DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, [pickerStatus]);
 
   return (
     <Sheet
@@ -53,7 +62,7 @@ export function MediaSourceSheet({ title, isDocument, onPick, onClose }) {
             <ListRow
               icon={icon}
               title={t(`verification.upload.sources.${pickerName}`)}
-              disabled={picking.isRunning}
+              disabled={isBusy}
               hasChevron={false}
               onPress={() => picking.run(pickerName)}
             />

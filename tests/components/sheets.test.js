@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { ConfirmationSheet, OptionSheet, Sheet } from '../../components';
 import { renderComponent } from './renderComponent';
@@ -46,4 +47,37 @@ test('an OptionSheet closes before it reports the selected value', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Lowest price' }));
 
   expect(events).toEqual(['close', 'price']);
+});
+
+describe('a nested Sheet', () => {
+  async function renderNestedSheet() {
+    const closedTitles = [];
+    await renderComponent(
+      <Sheet title="Filters" onClose={() => closedTitles.push('Filters')}>
+        <Sheet title="Discard?" onClose={() => closedTitles.push('Discard?')} />
+      </Sheet>,
+    );
+    return closedTitles;
+  }
+
+  test("is drawn in its parent's Modal", async () => {
+    await renderNestedSheet();
+
+    expect(screen.getByText('Discard?')).toBeOnTheScreen();
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  test('hides its parent from screen readers', async () => {
+    await renderNestedSheet();
+
+    expect(screen.queryByText('Filters')).toBeNull();
+  });
+
+  test('is the only one that the Android back button closes', async () => {
+    const closedTitles = await renderNestedSheet();
+
+    fireEvent(screen.getByText('Discard?'), 'requestClose');
+
+    expect(closedTitles).toEqual(['Discard?']);
+  });
 });

@@ -28,10 +28,6 @@ export function AwayPeriodSheet({ provider, now, onDone, onClose }) {
   const submission = useAction(() => saveAwayPeriod({ shouldCancelBookings: false }));
   const hasConflict = submission.error?.reason === 'away_has_bookings';
 
-  function closeUnlessRunning() {
-    if (!submission.isRunning) onClose();
-  }
-
   const footer = (
     <>
       <ActionButton
@@ -44,7 +40,7 @@ export function AwayPeriodSheet({ provider, now, onDone, onClose }) {
   );
 
   return (
-    <Sheet title={t('calendar.away.title')} footer={footer} onClose={closeUnlessRunning}>
+    <Sheet title={t('calendar.away.title')} footer={footer} isBusy={submission.isRunning} onClose={onClose}>
       <Text color="textMuted">{t('calendar.away.explanation')}</Text>
       <PlanningRangeField
         provider={provider}

@@ -14,12 +14,8 @@ export function SlotSheet({ provider, slot, onDone, onClose }) {
     onDone({ title: successTitle });
   });
 
-  function closeUnlessRunning() {
-    if (!update.isRunning) onClose();
-  }
-
   return (
-    <Sheet title={formatDateTime(slot.start)} subtitle={slot.offer.title} onClose={closeUnlessRunning}>
+    <Sheet title={formatDateTime(slot.start)} subtitle={slot.offer.title} isBusy={update.isRunning} onClose={onClose}>
       {slot.closedAt ? (
         <ReopenForm provider={provider} slot={slot} update={update} />
       ) : (

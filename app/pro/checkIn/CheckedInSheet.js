@@ -76,12 +76,8 @@ export function CheckedInSheet({ bookingId, onClose }) {
     </SkeletonGroup>
   );
 
-  function closeUnlessRecording() {
-    if (!cashRecording.isRunning) onClose();
-  }
-
   return (
-    <Sheet hasExitAnimation={false} footer={footer} onClose={closeUnlessRecording}>
+    <Sheet hasExitAnimation={false} footer={footer} isBusy={cashRecording.isRunning} onClose={onClose}>
       <SuccessMark />
       {booking ? null : <ResultHeading title={t('checkIn.success.anonymousTitle')} />}
       <AsyncContent state={bookingQuery} skeleton={skeleton} isCompact>

@@ -59,7 +59,6 @@ export function ScannerScreen() {
       hasDarkTop
       background="scannerBackground"
       isScrollable={!isScanning}
-      contentStyle={isScanning && styles.camera}
       header={<BackHeader isOnImage title={t('checkIn.title')} trailing={isCameraRefused ? null : modeButton} />}
     >
       {isScanning ? <Viewfinder isPending={attempt.isPending} onScan={submitQrPayload} /> : null}
@@ -77,6 +76,5 @@ export function ScannerScreen() {
 }
 
 const styles = StyleSheet.create({
-  camera: { paddingBottom: 0 },
   modeButton: { flexShrink: 1 },
 });

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { AsyncList, Banner, Card, EmptyState, ListSkeleton, Stack } from '../../../components';
 import { SPACING } from '../../../constants/theme';
 import { useLocalization } from '../../../context/LocalizationContext';
-import { useIsOnline } from '../../../context/NetworkContext';
 import { addDaysToDate, getCoastDate } from '../../../functions/domain/coastTime';
 import { useNow } from '../../../hooks/useNow';
 import { AppScreen } from '../../shared/AppScreen';
@@ -31,7 +30,6 @@ function NoComingSessions() {
 
 export function DashboardScreen() {
   const { t, formatError, formatLongDate } = useLocalization();
-  const isOnline = useIsOnline();
   const now = useNow();
   const state = useDashboard(now);
   const { data: dashboard, secondaryError, refresh } = state;
@@ -66,7 +64,6 @@ export function DashboardScreen() {
         skeleton={<ListSkeleton style={styles.inset} />}
         empty={dashboard?.hasSchedule ? <NoComingSessions /> : null}
         renderItem={renderDay}
-        contentContainerStyle={isOnline ? styles.content : styles.contentAboveBanner}
       />
     </AppScreen>
   );
@@ -74,6 +71,4 @@ export function DashboardScreen() {
 
 const styles = StyleSheet.create({
   inset: { marginHorizontal: SPACING.lg },
-  content: { paddingBottom: SPACING.xl },
-  contentAboveBanner: { paddingBottom: 96 },
 });

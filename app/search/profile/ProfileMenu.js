@@ -4,32 +4,22 @@ import { useState } from 'react';
 import { IconButton, OptionSheet } from '../../../components';
 import { useAuth } from '../../../context/AuthContext';
 import { useLocalization } from '../../../context/LocalizationContext';
-import { useServices } from '../../../context/ServicesContext';
 import { ReportSheet } from '../../reports/ReportSheet';
 import { BlockUserSheet } from '../../shared/BlockUserSheet';
 
 export function ProfileMenu({ provider }) {
   const navigation = useNavigation();
-  const { device } = useServices();
-  const { uid, role, user } = useAuth();
+  const { role, user } = useAuth();
   const { t } = useLocalization();
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
-
-  const shareOption = { value: 'share', icon: 'share-outline', label: t('profile.menu.share') };
   const reportOption = { value: 'report', icon: 'flag-outline', label: t('profile.menu.report') };
   const blockOption = user?.blockedUserIds.includes(provider.id)
     ? { value: 'unblock', icon: 'lock-open-outline', label: t('common.blocking.actions.unblock') }
     : { value: 'block', icon: 'ban-outline', label: t('common.blocking.actions.block'), isDanger: true };
 
-  function shareProfile() {
-    const message = t('profile.menu.shareMessage', { name: provider.displayName });
-    device.share({ message, url: device.createLink(`providers/${provider.id}`) });
-  }
-
   function handleSelect(optionValue) {
-    if (optionValue === 'share') shareProfile();
-    else if (role) setOpenSheetName(optionValue);
+    if (role) setOpenSheetName(optionValue);
     else navigation.navigate('Welcome');
   }
 
@@ -44,7 +34,7 @@ export function ProfileMenu({ provider }) {
       <OptionSheet
         isVisible={openSheetName === 'menu'}
         title={provider.displayName}
-        options={uid === provider.id ? [shareOption] : [shareOption, reportOption, blockOption]}
+        options={[reportOption, blockOption]}
         onSelect={handleSelect}
         onClose={closeSheet}
       />

@@ -1,5 +1,5 @@
 import { Modal, StyleSheet } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { DirectionView, Header, IconButton, Screen } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
@@ -27,7 +27,9 @@ export function FullScreenDocument({ document, onClose }) {
       <SafeAreaProvider>
         <DirectionView>
           <Screen header={header} isScrollable={false} background="surfaceMuted">
-            <DocumentPreview document={document} style={styles.preview} />
+            <SafeAreaView edges={['bottom']} style={styles.fill}>
+              <DocumentPreview document={document} style={styles.fill} />
+            </SafeAreaView>
           </Screen>
         </DirectionView>
       </SafeAreaProvider>
@@ -36,5 +38,5 @@ export function FullScreenDocument({ document, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { flex: 1 },
+  fill: { flex: 1 },
 });
