@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { CountBadge, ListCard, ListRow } from '../../components';
-import { useAuth } from '../../context/AuthContext';
 import { useLocalization } from '../../context/LocalizationContext';
-import { useQuery } from '../../hooks/useQuery';
 import { useUnreadNoticeCount } from '../notices/useUnreadNoticeCount';
+import { useOwnProvider } from '../pro/useOwnProvider';
 
 export function BusinessLinks() {
   const { navigate } = useNavigation();
-  const { uid } = useAuth();
   const { t } = useLocalization();
-  const { data: provider } = useQuery('getProvider', { providerId: uid }, { cacheKey: 'ownProvider' });
+  const { data: provider } = useOwnProvider();
   const unreadCount = useUnreadNoticeCount();
   const noticesTitle = t('common.tabs.notices');
 

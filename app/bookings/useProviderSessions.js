@@ -1,7 +1,8 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useAuth } from '../../context/AuthContext';
 import { addDaysToDate, getCoastDate } from '../../functions/domain/coastTime';
+import { useAutoPaging } from '../../hooks/useAutoPaging';
 import { useNow } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
 
@@ -15,11 +16,8 @@ export function useProviderSessions() {
   const query = useQuery('listProviderSessions', role === 'pro' && { providerId: uid, fromDate: today }, {
     cacheKey: 'providerSessions',
   });
-  const { data, hasMore, loadMore } = query;
-
-  useEffect(() => {
-    if (hasMore && data.at(-1).date <= addDaysToDate(today, 1)) loadMore();
-  }, [data, hasMore, loadMore, today]);
+  const { data } = query;
+  useAutoPaging(query, data?.at(-1)?.date <= addDaysToDate(today, 1));
 
   // A cached result can be several days old.
   const sessions = useMemo(() => data?.filter((session) => session.date >= today), [data, today]);

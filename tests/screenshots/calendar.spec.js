@@ -5,6 +5,7 @@ import {
   BOOKED_SLOT,
   buildActiveOffers,
   MORNING,
+  NO_OFFERS,
   SUPPLY_QUERIES,
 } from '../screens/calendar/fixtures.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
@@ -59,16 +60,16 @@ for (const [screenName, route] of Object.entries({
   month: ['Calendar'],
 })) {
   captureFixture(`${screenName}-populated`, route, { isMainScreen: true });
-  captureFixture(`${screenName}-loading`, route, { queries: { listOffers: 'pending' } });
-  captureFixture(`${screenName}-error`, route, { queries: { listOffers: FAILURE } });
+  captureFixture(`${screenName}-loading`, route, { queries: { listActiveOffers: 'pending' } });
+  captureFixture(`${screenName}-error`, route, { queries: { listActiveOffers: FAILURE } });
   captureFixture(`${screenName}-offline`, route, { isOffline: true });
 }
 
 const captureOffers = (state, screen) => captureFixture(`offers-${state}`, ['Offers'], screen);
 const openOfferMenu = clickKey('offers.menuLabel', { title: 'First flights' });
-captureOffers('empty', { queries: { listOffers: [] } });
+captureOffers('empty', { queries: NO_OFFERS });
 captureOffers('worst-case', {
-  queries: { listOffers: [LARGEST_OFFER], getProvider: buildProvider({ verificationStatus: 'pending' }) },
+  queries: { listActiveOffers: [LARGEST_OFFER], getProvider: buildProvider({ verificationStatus: 'pending' }) },
 });
 captureOffers('menu', { steps: [openOfferMenu] });
 captureOffers('deactivate', { steps: [openOfferMenu, clickKey('offers.actions.deactivate')] });
@@ -78,11 +79,11 @@ const captureSavedOffer = (state, screen) =>
   captureFixture(`editor-${state}`, ['OfferEditor', { offerId: 'offer-1' }], screen);
 const scrollToSpot = scrollToHeading('offers.editor.spotAndDuration');
 captureNewOffer('invalid', { steps: [clickKey('offers.editor.create')] });
-captureNewOffer('spot-limit', { queries: { listOffers: buildActiveOffers(30) }, steps: [scrollToSpot] });
+captureNewOffer('spot-limit', { queries: { listActiveOffers: buildActiveOffers(30) }, steps: [scrollToSpot] });
 captureNewOffer('location-denied', {
   steps: [clickKey('offers.meetingPoint.useLocation'), scrollToHeading('offers.fields.meetingPoint')],
 });
-captureSavedOffer('worst-case', { queries: { listOffers: [LARGEST_OFFER] } });
+captureSavedOffer('worst-case', { queries: { getOffer: LARGEST_OFFER } });
 captureSavedOffer('price', { steps: [scrollToHeading('offers.editor.price')] });
 captureSavedOffer('meeting-point', { steps: [scrollToSpot] });
 
@@ -94,11 +95,11 @@ captureScreen('calendar-month-pending', { login: 'pending-pro', route: ['Calenda
 const captureCalendar = (name, screen) => captureFixture(name, ['Calendar'], screen);
 captureCalendar('month-empty', { queries: { listSlots: [] } });
 captureCalendar('month-slots-error', { queries: { listSlots: FAILURE } });
-captureCalendar('month-no-offer', { queries: { listOffers: [], findAnySlot: [] } });
+captureCalendar('month-no-offer', { queries: { ...NO_OFFERS, findAnySlot: [] } });
 captureCalendar('month-rejected', { queries: { getProvider: buildProvider({ verificationStatus: 'rejected' }) } });
 captureCalendar('month-worst-case', {
   queries: {
-    listOffers: [LARGEST_OFFER],
+    listActiveOffers: [LARGEST_OFFER],
     listSlots: [{ ...BOOKED_SLOT, capacity: 20, booked: 20 }],
     listSeatOccupyingBookings: [buildBooking({ riderName: 'Maximiliane-Alexandrina von Hohenzollern', riders: 20 })],
   },

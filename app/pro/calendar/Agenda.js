@@ -22,10 +22,10 @@ function EmptyDay({ canAddSessions }) {
 }
 
 /** The month of `date`, followed by that date's slots and riders. */
-export function Agenda({ provider, offers, date, now, lock, onSelectDate, onEditSlot, onEditAwayPeriod }) {
+export function Agenda({ provider, date, now, lock, onSelectDate, onEditSlot, onEditAwayPeriod }) {
   const { t, formatError } = useLocalization();
   const today = getCoastDate(now);
-  const slots = useMonthSlots({ provider, offers, month: getMonth(date), now });
+  const slots = useMonthSlots({ provider, month: getMonth(date), now });
   const daySlots = slots.data.filter((slot) => slot.date === date);
   const bookingParams = daySlots.some(({ booked }) => booked > 0) && { providerId: provider.id, date };
   const bookings = useQuery('listSeatOccupyingBookings', bookingParams, { cacheKey: `dayBookings/${date}` });

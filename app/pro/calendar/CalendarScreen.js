@@ -6,6 +6,7 @@ import { combineQueries } from '../../../hooks/combineQueries';
 import { useQuery } from '../../../hooks/useQuery';
 import { AppScreen } from '../../shared/AppScreen';
 import { useOwnOffers } from '../offers/useOwnOffers';
+import { useOwnProvider } from '../useOwnProvider';
 import { ProviderCalendar } from './ProviderCalendar';
 
 function CalendarSkeleton() {
@@ -23,7 +24,7 @@ export function CalendarScreen() {
   const { uid: providerId } = useAuth();
   const { t } = useLocalization();
   const state = combineQueries({
-    provider: useQuery('getProvider', { providerId }, { cacheKey: 'ownProvider' }),
+    provider: useOwnProvider(),
     offers: useOwnOffers(),
     slots: useQuery('findAnySlot', { providerId }, { cacheKey: 'anySlot' }),
   });

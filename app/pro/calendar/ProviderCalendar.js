@@ -75,7 +75,6 @@ export function ProviderCalendar({ provider, offers, hasSlots }) {
     >
       <Agenda
         provider={provider}
-        offers={offers}
         date={date}
         now={now}
         lock={lock}

@@ -4,6 +4,7 @@ import { getCoastDate } from '../../../functions/domain/coastTime';
 import { combineQueries } from '../../../hooks/combineQueries';
 import { useQuery } from '../../../hooks/useQuery';
 import { useProviderSessions } from '../../bookings/useProviderSessions';
+import { useOwnProvider } from '../useOwnProvider';
 import { groupSessionsByDate } from './groupSessionsByDate';
 import { listSetupSteps } from './listSetupSteps';
 
@@ -39,7 +40,7 @@ export function useDashboard(now) {
   const { uid: providerId } = useAuth();
   const sessions = useProviderSessions();
   const primary = combineQueries({
-    provider: useQuery('getProvider', { providerId }, { cacheKey: 'ownProvider' }),
+    provider: useOwnProvider(),
     sessions,
   });
   const secondary = combineQueries({

@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
-
 import { useAuth } from '../../../context/AuthContext';
 import { getCoastDate, getMonthRange } from '../../../functions/domain/coastTime';
 import { combineQueries } from '../../../hooks/combineQueries';
+import { useAutoPaging } from '../../../hooks/useAutoPaging';
 import { useQuery } from '../../../hooks/useQuery';
 import { groupSessionsByDate } from '../dashboard/groupSessionsByDate';
 
@@ -13,13 +12,11 @@ export function useSessionHistory(month, now) {
   const { fromDate, toDate } = getMonthRange(month);
   const summary = useQuery('getMonthlySummary', { providerId, month });
   const sessions = useQuery('listPastSessions', { providerId, fromDate, toDate: toDate < today ? toDate : today });
-  const { data: bookings, hasMore, loadMore } = sessions;
-  const days = groupSessionsByDate(bookings?.filter(({ start, checkedInAt }) => start <= now || checkedInAt) ?? []);
+  const bookings = sessions.data ?? [];
+  const days = groupSessionsByDate(bookings.filter(({ start, checkedInAt }) => start <= now || checkedInAt));
 
   // Today's later sessions can fill a whole page, and an empty list cannot be scrolled to request the next one.
-  useEffect(() => {
-    if (hasMore && bookings.at(-1).start > now) loadMore();
-  }, [bookings, hasMore, loadMore, now]);
+  useAutoPaging(sessions, bookings.at(-1)?.start > now);
 
   return { ...sessions, ...combineQueries({ summary, sessions }), data: days, summary: summary.data };
 }

@@ -22,30 +22,29 @@ export function OfferEditorScreen({ navigation, route }) {
   const { offerId, sourceOfferId } = route.params ?? {};
   const { uid: providerId } = useAuth();
   const { t } = useLocalization();
+  const requestedOfferId = offerId ?? sourceOfferId;
   // Not cached: a form that started from a stale copy would overwrite newer values.
+  const offerQuery = useQuery('getOffer', requestedOfferId && { offerId: requestedOfferId });
   const state = combineQueries({
     provider: useQuery('getProvider', { providerId }),
-    offers: useQuery('listOffers', { providerId }),
+    offers: useQuery('listActiveOffers', { providerId }),
+    ...(requestedOfferId && { offer: offerQuery }),
   });
-  const requestedOfferId = offerId ?? sourceOfferId;
-  const offer = state.data.offers?.find(({ id }) => id === requestedOfferId);
   const header = <BackHeader title={offerId ? t('offers.editor.title') : t('offers.create')} />;
 
-  if (state.status === 'ready' && (offer || !requestedOfferId)) {
-    return <OfferForm header={header} {...state.data} offer={offer} isNew={!offerId} />;
-  }
+  if (state.status === 'ready') return <OfferForm header={header} {...state.data} isNew={!offerId} />;
   return (
     <AppScreen header={header}>
-      <AsyncContent state={state} skeleton={<FormSkeleton />}>
-        {() => (
-          <EmptyState
-            icon="pricetags-outline"
-            title={t('offers.editor.missing.title')}
-            message={t('offers.editor.missing.message')}
-            action={{ label: t('common.goBack'), onPress: navigation.goBack }}
-          />
-        )}
-      </AsyncContent>
+      {offerQuery.error?.reason === 'not_allowed' ? (
+        <EmptyState
+          icon="pricetags-outline"
+          title={t('offers.editor.missing.title')}
+          message={t('offers.editor.missing.message')}
+          action={{ label: t('common.goBack'), onPress: navigation.goBack }}
+        />
+      ) : (
+        <AsyncContent state={state} skeleton={<FormSkeleton />} />
+      )}
     </AppScreen>
   );
 }

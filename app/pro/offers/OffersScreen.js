@@ -1,25 +1,23 @@
 import { useState } from 'react';
 
 import { AsyncList, Banner, Button, EmptyState, Header } from '../../../components';
-import { useAuth } from '../../../context/AuthContext';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
-import { useQuery } from '../../../hooks/useQuery';
 import { AppScreen } from '../../shared/AppScreen';
+import { useOwnProvider } from '../useOwnProvider';
 import { OfferActivationSheet } from './OfferActivationSheet';
 import { OfferMenu } from './OfferMenu';
 import { OwnOfferCard } from './OwnOfferCard';
 import { useOwnOffers } from './useOwnOffers';
 
 export function OffersScreen({ navigation }) {
-  const { uid: providerId } = useAuth();
   const { t } = useLocalization();
   const offlineReason = useOfflineReason();
   const offers = useOwnOffers();
-  const { data: provider } = useQuery('getProvider', { providerId }, { cacheKey: 'ownProvider' });
+  const { data: provider } = useOwnProvider();
   const [menuOffer, setMenuOffer] = useState(null);
   const [activationChange, setActivationChange] = useState(null);
-  const hasOffers = offers.data?.length > 0;
+  const hasOffers = offers.data.length > 0;
   const isHidden = hasOffers && provider && provider.verificationStatus !== 'verified';
   const createAction = {
     icon: 'add',
@@ -49,7 +47,7 @@ export function OffersScreen({ navigation }) {
       {menuOffer ? (
         <OfferMenu offer={menuOffer} onChangeActivation={setActivationChange} onClose={() => setMenuOffer(null)} />
       ) : null}
-      {activationChange && hasOffers ? (
+      {activationChange ? (
         <OfferActivationSheet {...activationChange} offers={offers.data} onClose={() => setActivationChange(null)} />
       ) : null}
     </AppScreen>

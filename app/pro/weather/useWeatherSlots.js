@@ -3,14 +3,16 @@ import { useMemo } from 'react';
 import { useAuth } from '../../../context/AuthContext';
 import { combineQueries } from '../../../hooks/combineQueries';
 import { useQuery } from '../../../hooks/useQuery';
+import { useOwnOffers } from '../offers/useOwnOffers';
 import { listWeatherSlots } from './weatherImpact';
 
 /** The list state of `listWeatherSlots` for the provider's `date`. */
 export function useWeatherSlots(date, now) {
   const { uid: providerId } = useAuth();
+  const slotsQuery = useQuery('listSlots', { providerId, fromDate: date, toDate: date });
   const state = combineQueries({
-    slots: useQuery('listSlots', { providerId, fromDate: date, toDate: date }),
-    offers: useQuery('listOffers', { providerId }),
+    slots: slotsQuery,
+    offers: useOwnOffers(slotsQuery.data),
     bookings: useQuery('listSeatOccupyingBookings', { providerId, date }),
   });
   const isReady = state.status === 'ready';

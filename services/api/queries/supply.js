@@ -13,11 +13,15 @@ export const SUPPLY_QUERIES = {
 
   getOffer: ({ offerId }) => ({ collectionName: 'offers', documentId: offerId }),
 
-  listOffers: ({ providerId }) => ({ collectionName: 'offers', constraints: [where('providerId', '==', providerId)] }),
-
   listActiveOffers: ({ providerId }) => ({
     collectionName: 'offers',
     constraints: [where('providerId', '==', providerId), where('active', '==', true)],
+  }),
+
+  listInactiveOffers: ({ providerId }) => ({
+    collectionName: 'offers',
+    constraints: [where('providerId', '==', providerId), where('active', '==', false), orderBy('title')],
+    pageSize: 10,
   }),
 
   listSlots: ({ providerId, fromDate, toDate, maxCount }) => ({

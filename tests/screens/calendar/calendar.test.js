@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { CalendarScreen } from '../../../app/pro/calendar/CalendarScreen';
 import { buildProvider } from '../../support/builders';
 import { pressControl } from '../../support/userActions';
-import { AWAY_PROVIDER, INACTIVE_OFFER } from './fixtures';
+import { AWAY_PROVIDER, INACTIVE_OFFER, NO_OFFERS, OPEN_SLOT } from './fixtures';
 import { renderSupplyScreen } from './renderSupplyScreen';
 
 jest.useFakeTimers();
 
 const renderCalendar = (options) => renderSupplyScreen(CalendarScreen, options);
 
-test.each(['listOffers', 'listSlots'])('shows a skeleton while %s loads', async (queryName) => {
+test.each(['listActiveOffers', 'listSlots'])('shows a skeleton while %s loads', async (queryName) => {
   await renderCalendar({ queries: { [queryName]: undefined } });
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
@@ -42,8 +42,8 @@ test('disables adding sessions while offline', async () => {
 test.each([
   ['Get verified', 'Verification', { getProvider: buildProvider({ verificationStatus: 'none' }) }],
   ['See the status', 'Verification', { getProvider: buildProvider({ verificationStatus: 'pending' }) }],
-  ['Create an offer', 'OfferEditor', { listOffers: [] }],
-  ['Open my offers', 'Offers', { listOffers: [INACTIVE_OFFER] }],
+  ['Create an offer', 'OfferEditor', NO_OFFERS],
+  ['Open my offers', 'Offers', { listActiveOffers: [] }],
 ])('the action "%s" of a locked calendar opens %s', async (label, expectedRouteName, queries) => {
   const { onNavigate } = await renderCalendar({ queries: { findAnySlot: [], ...queries } });
   await pressControl(label);
@@ -96,4 +96,15 @@ test('opens the weather call for the selected date', async () => {
   const { onNavigate } = await renderCalendar();
   await pressControl('Weather call', /button|link/);
   expect(onNavigate).toHaveBeenCalledWith('WeatherCall', { date: '2027-03-16' });
+});
+
+test.each([
+  ['offer-3', 0],
+  ['offer-4', 1],
+])('a slot of %s loads %i more pages of inactive offers', async (offerId, expectedPageCount) => {
+  const { api } = await renderCalendar({ queries: { listSlots: [{ ...OPEN_SLOT, offerId }] } });
+
+  const loadMore = api.emitFullPage('listInactiveOffers', [INACTIVE_OFFER]);
+
+  expect(loadMore).toHaveBeenCalledTimes(expectedPageCount);
 });

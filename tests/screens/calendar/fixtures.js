@@ -25,11 +25,15 @@ const SLOTS = [BOOKED_SLOT, OVERLAPPING_SLOT, OPEN_SLOT, CLOSED_SLOT];
 
 export const SUPPLY_QUERIES = {
   getProvider: buildProvider(),
-  listOffers: [INACTIVE_OFFER, PRIVATE_OFFER, buildOffer()],
+  getOffer: buildOffer(),
+  listActiveOffers: [PRIVATE_OFFER, buildOffer()],
+  listInactiveOffers: [INACTIVE_OFFER],
   findAnySlot: [OPEN_SLOT],
   listSlots: SLOTS,
   listSeatOccupyingBookings: [buildBooking({ riders: 2 })],
 };
+
+export const NO_OFFERS = { listActiveOffers: [], listInactiveOffers: [] };
 
 export const AWAY_CONFLICT = {
   reason: 'away_has_bookings',

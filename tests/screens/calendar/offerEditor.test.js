@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { OfferEditorScreen } from '../../../app/pro/offers/OfferEditorScreen';
 import { buildProvider } from '../../support/builders';
 import { pressControl, typeText } from '../../support/userActions';
-import { buildActiveOffers } from './fixtures';
+import { buildActiveOffers, INACTIVE_OFFER } from './fixtures';
 import { renderSupplyScreen } from './renderSupplyScreen';
 
 jest.useFakeTimers();
@@ -15,16 +15,15 @@ const renderEditor = (options) => renderSupplyScreen(OfferEditorScreen, options)
 const stubLocation = (result) => ({ getPosition: async () => result });
 
 test('shows a skeleton while the offers load', async () => {
-  await renderEditor({ queries: { listOffers: undefined } });
+  await renderEditor({ queries: { listActiveOffers: undefined } });
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
 test.each([
-  [[], 'We could not find this offer'],
   [{ reason: 'unknown' }, /Something went wrong/],
-  [{ reason: 'not_allowed' }, /no longer available to you/],
-])('the offers result %j shows %s', async (listOffers, expectedText) => {
-  await renderEditor({ params: { offerId: 'offer-1' }, queries: { listOffers } });
+  [{ reason: 'not_allowed' }, 'We could not find this offer'],
+])('the offer result %j shows %s', async (getOffer, expectedText) => {
+  await renderEditor({ params: { offerId: 'offer-1' }, queries: { getOffer } });
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
@@ -89,13 +88,17 @@ test('locks the spot and duration of a saved offer', async () => {
 });
 
 test('does not reactivate an inactive offer on editing', async () => {
-  const { api } = await renderEditor({ params: { offerId: 'offer-3' } });
+  const { api } = await renderEditor({ params: { offerId: 'offer-3' }, queries: { getOffer: INACTIVE_OFFER } });
   await pressControl('Save changes');
   expect(api.saveOffer).toHaveBeenCalledWith('offer-3', expect.not.objectContaining({ active: true }));
 });
 
 test('saves a duplicate under a new id with another duration', async () => {
-  const { api } = await renderEditor({ params: DUPLICATE_PARAMS, device: { createId: () => 'copy' } });
+  const { api } = await renderEditor({
+    params: DUPLICATE_PARAMS,
+    queries: { getOffer: INACTIVE_OFFER },
+    device: { createId: () => 'copy' },
+  });
   await pressControl('Duration: increase');
   await pressControl('Save offer');
   expect(api.saveOffer.mock.calls).toMatchObject([['copy', { title: 'Downwinder', durationMin: 135, active: true }]]);
@@ -118,12 +121,12 @@ test('requires a new pin after the spot changes', async () => {
 });
 
 test('allows a 30th active offer at one spot', async () => {
-  await renderEditor({ queries: { listOffers: buildActiveOffers(29) } });
+  await renderEditor({ queries: { listActiveOffers: buildActiveOffers(29) } });
   expect(screen.getByLabelText('Save offer')).toBeEnabled();
 });
 
 test('refuses a 31st active offer at one spot', async () => {
-  await renderEditor({ queries: { listOffers: buildActiveOffers(30) } });
+  await renderEditor({ queries: { listActiveOffers: buildActiveOffers(30) } });
   expect(screen.getByLabelText('Save offer')).toBeDisabled();
   expect(screen.getByText(/up to 30 active offers at Dahab/)).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { OffersScreen } from '../../../app/pro/offers/OffersScreen';
 import { buildProvider } from '../../support/builders';
 import { pressControl } from '../../support/userActions';
-import { buildActiveOffers, INACTIVE_OFFER } from './fixtures';
+import { buildActiveOffers, INACTIVE_OFFER, NO_OFFERS } from './fixtures';
 import { renderSupplyScreen } from './renderSupplyScreen';
 
 jest.useFakeTimers();
@@ -11,7 +11,7 @@ jest.useFakeTimers();
 const renderOffers = (options) => renderSupplyScreen(OffersScreen, options);
 
 test('shows a skeleton while the offers load', async () => {
-  await renderOffers({ queries: { listOffers: undefined } });
+  await renderOffers({ queries: { listActiveOffers: undefined } });
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
@@ -19,12 +19,12 @@ test.each([
   ['unknown', /Something went wrong/],
   ['not_allowed', /no longer available to you/],
 ])('shows the %s query failure', async (reason, expectedText) => {
-  await renderOffers({ queries: { listOffers: { reason } } });
+  await renderOffers({ queries: { listActiveOffers: { reason } } });
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('opens the editor from the empty state', async () => {
-  const { onNavigate } = await renderOffers({ queries: { listOffers: [] } });
+  const { onNavigate } = await renderOffers({ queries: NO_OFFERS });
   await pressControl('Create your first offer');
   expect(onNavigate).toHaveBeenCalledWith('OfferEditor', undefined);
 });
@@ -42,6 +42,13 @@ test('tells an unverified provider that the offers are hidden', async () => {
 test('lists inactive offers last', async () => {
   await renderOffers();
   expect(screen.getAllByLabelText(/^Options for/).at(-1)).toHaveAccessibleName('Options for Downwinder');
+});
+
+test('loads more inactive offers at the end of the list', async () => {
+  const { api } = await renderOffers();
+  const loadMore = api.emitFullPage('listInactiveOffers', [INACTIVE_OFFER]);
+  fireEvent(screen.getByText('Downwinder'), 'endReached');
+  expect(loadMore).toHaveBeenCalledTimes(1);
 });
 
 test('opens the editor with the offer to duplicate', async () => {
@@ -65,7 +72,7 @@ test.each([
 test('refuses to reactivate a 31st offer at one spot', async () => {
   const { api } = await renderOffers();
   await pressControl('Options for Downwinder');
-  await act(async () => api.emitQueryResult('listOffers', [INACTIVE_OFFER, ...buildActiveOffers(30)]));
+  await act(async () => api.emitQueryResult('listActiveOffers', buildActiveOffers(30)));
   await pressControl('Reactivate');
   expect(screen.getByLabelText('Reactivate')).toBeDisabled();
   expect(screen.getByText(/up to 30 active offers at Dahab/)).toBeOnTheScreen();

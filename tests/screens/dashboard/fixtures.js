@@ -45,7 +45,8 @@ export const DASHBOARD_QUERIES = {
 };
 
 export const WEATHER_QUERIES = {
-  listOffers: [buildOffer()],
+  listActiveOffers: [buildOffer()],
+  listInactiveOffers: [],
   listSlots: [
     buildSlot(),
     buildSlot({ start: AFTERNOON_BOOKING.start }),
