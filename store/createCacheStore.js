@@ -6,8 +6,9 @@ import { createFilePersistence } from './createFilePersistence';
 const FILE_NAME = 'offline-cache';
 const MAX_ENTRIES_PER_GROUP = 3;
 const MAX_DOCUMENTS_PER_ENTRY = 300;
+const MAX_UNSENT_MESSAGES = 50;
 
-const EMPTY_CACHE = { session: null, spotCode: null, entries: {}, lastSyncedAt: null };
+const EMPTY_CACHE = { session: null, spotCode: null, entries: {}, lastSyncedAt: null, unsentMessages: [] };
 
 function getGroupName(cacheKey) {
   return cacheKey.split('/')[0];
@@ -40,6 +41,14 @@ export function createCacheStore(fileStorage) {
 
     setSpotCode: (spotCode) => set({ spotCode }),
 
+    addUnsentMessage(message) {
+      set({ unsentMessages: [message, ...get().unsentMessages].slice(0, MAX_UNSENT_MESSAGES) });
+    },
+
+    removeUnsentMessage(messageId) {
+      set({ unsentMessages: get().unsentMessages.filter(({ id }) => id !== messageId) });
+    },
+
     /** Ignores a result that was requested by a `uid` who has since signed out. */
     storeEntry({ uid, cacheKey, data, syncedAt }) {
       if (uid !== get().session?.uid) return;
@@ -53,7 +62,13 @@ export function createCacheStore(fileStorage) {
       version: 1,
       migrate: () => EMPTY_CACHE,
       storage: createFilePersistence(fileStorage),
-      partialize: ({ session, spotCode, entries, lastSyncedAt }) => ({ session, spotCode, entries, lastSyncedAt }),
+      partialize: ({ session, spotCode, entries, lastSyncedAt, unsentMessages }) => ({
+        session,
+        spotCode,
+        entries,
+        lastSyncedAt,
+        unsentMessages,
+      }),
     }),
   );
 }

@@ -14,6 +14,7 @@ import { MessageList } from './MessageList';
 import { MessageSkeleton } from './MessageSkeleton';
 import { useCounterpart } from './useCounterpart';
 import { useMarkThreadRead } from './useMarkThreadRead';
+import { useMuteChatNotifications } from './useMuteChatNotifications';
 import { useOutbox } from './useOutbox';
 
 function BookingChat({ booking }) {
@@ -28,6 +29,7 @@ function BookingChat({ booking }) {
   const closedReason = getClosedReason({ booking, counterpart, now });
   const lastReceivedMessage = messages.data?.find(({ senderId }) => senderId === counterpart.id);
   useMarkThreadRead(booking.id, lastReceivedMessage?.sentAt);
+  useMuteChatNotifications(booking.id);
 
   function sendText(text) {
     outbox.sendText(text);
@@ -49,7 +51,7 @@ function BookingChat({ booking }) {
       onUnblock={() => setSheet({ name: 'unblock' })}
     />
   ) : (
-    <Composer recipientName={counterpart.firstName} hasUnsentMessage={outbox.hasUnsentMessage} onSend={sendText} />
+    <Composer recipientName={counterpart.firstName} onSend={sendText} />
   );
 
   return (

@@ -24,8 +24,8 @@ function LengthStatus({ length, error }) {
   );
 }
 
-/** Owns the draft, so typing does not re-render the messages. Leaving with a draft or an unsent message asks first. */
-export function Composer({ recipientName, hasUnsentMessage, onSend }) {
+/** Owns the draft, so typing does not re-render the messages. Leaving with a draft asks first. */
+export function Composer({ recipientName, onSend }) {
   const { t } = useLocalization();
   const form = useForm({
     schema: messageSchema,
@@ -60,7 +60,7 @@ export function Composer({ recipientName, hasUnsentMessage, onSend }) {
           onPress={form.submitForm}
         />
       </Row>
-      <UnsavedChangesGuard form={{ ...form, isDirty: hasDraft || hasUnsentMessage }} />
+      <UnsavedChangesGuard form={{ ...form, isDirty: hasDraft }} />
     </>
   );
 }

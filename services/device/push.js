@@ -6,12 +6,6 @@ import { awaitWithTimeout } from './awaitWithTimeout';
 // The expo-notifications plugin's `defaultChannel` in app.config.js.
 const ANDROID_CHANNEL_ID = 'default';
 const TOKEN_TIMEOUT_MS = 10_000;
-const FOREGROUND_BEHAVIOR = {
-  shouldShowBanner: true,
-  shouldShowList: true,
-  shouldPlaySound: true,
-  shouldSetBadge: false,
-};
 
 /** Returns the APNs or FCM token, or null without permission, offline, or where push is unsupported (Android Expo Go). */
 async function register({ shouldPrompt }) {
@@ -53,6 +47,20 @@ function subscribeToTaps(listener) {
 }
 
 export function createPush() {
-  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
-  return { register, subscribeToTaps };
+  const mutePredicates = new Set();
+
+  Notifications.setNotificationHandler({
+    async handleNotification({ request }) {
+      const isShown = ![...mutePredicates].some((isMuted) => isMuted(request.content.data ?? {}));
+      return { shouldShowBanner: isShown, shouldShowList: isShown, shouldPlaySound: isShown, shouldSetBadge: false };
+    },
+  });
+
+  /** Hides each foreground notification whose data satisfies `isMuted`, until the returned function is called. */
+  function muteNotifications(isMuted) {
+    mutePredicates.add(isMuted);
+    return () => void mutePredicates.delete(isMuted);
+  }
+
+  return { register, subscribeToTaps, muteNotifications };
 }

@@ -81,12 +81,31 @@ test('register returns null after 10 seconds without a token', async () => {
   expect(await registration).toBeNull();
 });
 
-test('a notification is shown while the app is in the foreground', async () => {
-  createPush();
+describe('a notification in the foreground', () => {
+  function receiveNotification() {
+    const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+    return handleNotification(RESPONSE.notification);
+  }
 
-  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  test('is shown', async () => {
+    createPush();
 
-  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true, shouldShowList: true });
+    expect(await receiveNotification()).toMatchObject({ shouldShowBanner: true, shouldShowList: true });
+  });
+
+  test('is hidden while its data is muted', async () => {
+    createPush().muteNotifications(({ bookingId }) => bookingId === 'b1');
+
+    expect(await receiveNotification()).toMatchObject({ shouldShowBanner: false, shouldPlaySound: false });
+  });
+
+  test('is shown again once it is unmuted', async () => {
+    const unmute = createPush().muteNotifications(() => true);
+
+    unmute();
+
+    expect(await receiveNotification()).toMatchObject({ shouldShowBanner: true });
+  });
 });
 
 test("a tap delivers the notification's data", () => {

@@ -58,7 +58,11 @@ export function createFakeDevice(overrides) {
     TimePicker: createFakeView('TimePicker'),
     DatePicker: createFakeView('DatePicker'),
     useCameraPermission: () => ({ status: 'granted', requestPermission: mockAsync() }),
-    push: { register: mockAsync(null), subscribeToTaps: jest.fn(() => () => {}) },
+    push: {
+      register: mockAsync(null),
+      subscribeToTaps: jest.fn(() => () => {}),
+      muteNotifications: jest.fn(() => () => {}),
+    },
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
     openMap: mockAsync(),
     openBrowser: mockAsync(),

@@ -58,7 +58,7 @@ export function createBrowserDeviceServices() {
     DocumentViewer: BrowserDocumentViewer,
     TimePicker: BrowserTimePicker,
     DatePicker: BrowserDatePicker,
-    push: { register: async () => null, subscribeToTaps: () => ignoreCall },
+    push: { register: async () => null, subscribeToTaps: () => ignoreCall, muteNotifications: () => ignoreCall },
     haptics: { notifySuccess: ignoreCall, notifyError: ignoreCall, notifySelection: ignoreCall },
     async openBrowser(url) {
       popup = window.open(url, 'bahari-browser', 'width=420,height=720');

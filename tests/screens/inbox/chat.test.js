@@ -84,6 +84,17 @@ describe('read marks', () => {
   });
 });
 
+test.each([
+  [{ kind: 'message', bookingId: 'booking-1' }, true],
+  [{ kind: 'message', bookingId: 'booking-2' }, false],
+  [{ kind: 'cancelled_for_weather', bookingId: 'booking-1' }, false],
+])('an open chat mutes the notification %j: %s', async (data, isExpectedMuted) => {
+  const { device } = await renderChat();
+  const [isMuted] = device.push.muteNotifications.mock.lastCall;
+
+  expect(isMuted(data)).toBe(isExpectedMuted);
+});
+
 describe('header and menu', () => {
   test('the header opens the booking', async () => {
     const { onNavigate } = await renderChat();

@@ -13,11 +13,16 @@ async function sendMessage(text) {
 }
 
 async function renderFailedMessage(reason = 'offline') {
-  const { api } = await renderChat();
+  const { api, device } = await renderChat();
   api.sendMessage.mockRejectedValueOnce({ reason });
   await sendMessage('60 kg');
   const [{ messageId }] = api.sendMessage.mock.lastCall;
-  return { api, storedMessage: buildMessage({ id: messageId, senderId: 'rider-1', text: '60 kg' }) };
+  return { api, device, storedMessage: buildMessage({ id: messageId, senderId: 'rider-1', text: '60 kg' }) };
+}
+
+function restartApp({ fileStorage }) {
+  screen.unmount();
+  return renderChat({}, { device: { fileStorage } });
 }
 
 test('sends the trimmed text', async () => {
@@ -69,6 +74,15 @@ test('refuses 2,001 characters and names the limit', async () => {
   expect(api.sendMessage).not.toHaveBeenCalled();
 });
 
+test('a sent message does not return as unsent after a restart', async () => {
+  const { device } = await renderChat();
+  await sendMessage('60 kg');
+
+  await restartApp(device);
+
+  expect(screen.queryByText('60 kg')).toBeNull();
+});
+
 describe('a failed message', () => {
   test('stays in the list', async () => {
     await renderFailedMessage();
@@ -93,6 +107,23 @@ describe('a failed message', () => {
     act(() => api.emitQueryResult('listMessages', [storedMessage]));
 
     expect(screen.getByLabelText(/60 kg/)).toHaveAccessibleName('You, 10:00: 60 kg');
+  });
+
+  test('returns after a restart', async () => {
+    const { device } = await renderFailedMessage();
+
+    await restartApp(device);
+
+    expect(screen.getByLabelText('You, Not sent: 60 kg')).toBeOnTheScreen();
+  });
+
+  test('does not return after a restart if the server stored it', async () => {
+    const { api, device, storedMessage } = await renderFailedMessage();
+    act(() => api.emitQueryResult('listMessages', [storedMessage]));
+
+    await restartApp(device);
+
+    expect(screen.queryByText('60 kg')).toBeNull();
   });
 
   test('can be removed', async () => {
