@@ -46,19 +46,30 @@ function matchesOnProfile(listing, { languages, level, minPriceEgp, maxPriceEgp,
   return Object.keys(listing.offers).length === 0 && !hasOfferFilter && matchesAny(languages, listing.languages);
 }
 
-/** Returns, in order, the dates on which `offer`, an entry of `listing.offers`, still has a slot for `riders`. */
-export function listOpenDates(offer, listing, { riders, today, currentTime }) {
-  const isOpenOnDate = (date) =>
+function createOpenDatePredicate(offer, listing, { riders, today, currentTime }) {
+  return (date) =>
     (date > today || (date === today && offer.openDates[date].lastStartTime > currentTime)) &&
     offer.openDates[date].freeSeats >= riders &&
     !isAwayOnDate(listing, date);
-  return Object.keys(offer.openDates).sort().filter(isOpenOnDate);
 }
 
+/** Returns, in order, the dates on which `offer`, an entry of `listing.offers`, still has a slot for `riders`. */
+export function listOpenDates(offer, listing, { riders, today, currentTime }) {
+  const isOpenOnDate = createOpenDatePredicate(offer, listing, { riders, today, currentTime });
+  return Object.keys(offer.openDates).filter(isOpenOnDate).sort();
+}
+
+/** Runs for every offer on each filter change, so it takes the minimum in one pass instead of sorting. */
 function findNextOpenDate(offer, listing, criteria) {
   const { fromDate, toDate } = criteria;
   const isInRange = (date) => fromDate === null || (fromDate <= date && date <= toDate);
-  return listOpenDates(offer, listing, criteria).find(isInRange) ?? null;
+  const isOpenOnDate = createOpenDatePredicate(offer, listing, criteria);
+
+  let nextDate = null;
+  for (const date of Object.keys(offer.openDates)) {
+    if ((nextDate === null || date < nextDate) && isInRange(date) && isOpenOnDate(date)) nextDate = date;
+  }
+  return nextDate;
 }
 
 function createResult({ listing, offers, isAway }) {
