@@ -22,7 +22,7 @@ function getAvatarColor(name) {
 }
 
 /** Decorative: the name is always shown beside it. `hasRing` separates it from a cover that it overlaps. */
-export function Avatar({ name, photoUrl, size = 44, hasRing, style }) {
+export function Avatar({ name, photoUrl, size = 44, hasRing }) {
   const { colors } = useTheme();
   const backgroundColor = name ? getAvatarColor(name) : colors.borderStrong;
   return (
@@ -32,7 +32,6 @@ export function Avatar({ name, photoUrl, size = 44, hasRing, style }) {
         styles.frame,
         { width: size, height: size },
         hasRing && [styles.ring, { backgroundColor: colors.surface }],
-        style,
       ]}
     >
       <View style={[styles.circle, { backgroundColor }]}>

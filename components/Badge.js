@@ -6,11 +6,11 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-export function Badge({ label, tone = 'neutral', icon, isOnImage, style }) {
+export function Badge({ label, tone = 'neutral', icon, isOnImage }) {
   const { colors } = useTheme();
   const { color, background } = TONES[tone];
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: colors[isOnImage ? 'surface' : background] }, style]}>
+    <Row gap="xs" style={[styles.badge, { backgroundColor: colors[isOnImage ? 'surface' : background] }]}>
       {icon ? <Icon name={icon} size={14} color={color} /> : null}
       <Text variant="small" color={color}>
         {label}

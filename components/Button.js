@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { CONTROL_HEIGHT, MIN_TARGET_SIZE, RADII, SPACING } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import { DisabledReason } from './DisabledReason';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -45,11 +46,7 @@ export function Button({
 
   return (
     <Stack gap="sm" style={style}>
-      {disabled && disabledReason ? (
-        <Text variant="caption" color="textMuted" align="center">
-          {disabledReason}
-        </Text>
-      ) : null}
+      <DisabledReason reason={disabled && disabledReason} />
       <Touchable
         aria-label={label}
         aria-busy={isLoading}

@@ -9,16 +9,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** With `onRemove` the whole chip is the remove button, because its cross alone is too small a target. */
-export function Chip({
-  label,
-  icon,
-  isSelected = false,
-  onPress,
-  onRemove,
-  role = 'button',
-  style,
-  ...touchableProps
-}) {
+export function Chip({ label, icon, isSelected = false, onPress, onRemove, role = 'button', ...touchableProps }) {
   const { colors } = useTheme();
   const { t } = useLocalization();
   const isActive = isSelected || Boolean(onRemove);
@@ -31,7 +22,7 @@ export function Chip({
       role={role}
       aria-label={onRemove ? t('components.removeItem', { label }) : label}
       onPress={() => (onRemove ?? onPress)()}
-      style={[styles.target, style]}
+      style={styles.target}
       {...selectionProps}
       {...touchableProps}
     >

@@ -7,8 +7,8 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-/** `options` are `{ value, label, icon?, accessibilityLabel? }`. With `isMultiple`, `value` is an array. */
-export function ChipGroup({ label, options, value, onChange, isMultiple, disabled, error, hint }) {
+/** `options` are `{ value, label }`. With `isMultiple`, `value` is an array. */
+export function ChipGroup({ label, options, value, onChange, isMultiple, disabled, error }) {
   const selectedValues = isMultiple ? value : [value];
 
   function selectValue(optionValue) {
@@ -25,16 +25,14 @@ export function ChipGroup({ label, options, value, onChange, isMultiple, disable
           <Chip
             key={option.value}
             role={isMultiple ? 'checkbox' : 'radio'}
-            aria-label={option.accessibilityLabel ?? option.label}
             label={option.label}
-            icon={option.icon}
             isSelected={selectedValues.includes(option.value)}
             disabled={disabled}
             onPress={() => selectValue(option.value)}
           />
         ))}
       </Row>
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage error={error} />
     </Stack>
   );
 }

@@ -20,7 +20,6 @@ export function DateRangeField({
   value,
   onChange,
   today,
-  minDate = today,
   maxDate,
   marks,
   placeholder,
@@ -29,7 +28,7 @@ export function DateRangeField({
 }) {
   const { colors } = useTheme();
   const { t, formatDateRange } = useLocalization();
-  const initialMonth = getMonth(value?.fromDate || minDate);
+  const initialMonth = getMonth(value?.fromDate || today);
   const [visibleMonth, setVisibleMonth] = useState(isInitiallyExpanded ? initialMonth : null);
   const [anchorDate, setAnchorDate] = useState(null);
   const isExpanded = visibleMonth !== null;
@@ -70,7 +69,7 @@ export function DateRangeField({
             month={visibleMonth}
             onMonthChange={setVisibleMonth}
             today={today}
-            minDate={minDate}
+            minDate={today}
             maxDate={maxDate}
             marks={marks}
             selectedRange={value}

@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
 
-export function Divider({ isDashed, style }) {
+export function Divider({ isDashed }) {
   const { colors } = useTheme();
-  if (!isDashed) return <View style={[styles.line, { backgroundColor: colors.border }, style]} />;
+  if (!isDashed) return <View style={[styles.line, { backgroundColor: colors.border }]} />;
 
   // iOS dashes only a border that is uniform on all sides, so a full border is clipped to its top edge.
   return (
-    <View style={[styles.line, style]}>
+    <View style={styles.line}>
       <View style={[styles.dashes, { borderColor: colors.textDisabled }]} />
     </View>
   );

@@ -1,20 +1,14 @@
-import { Children, Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../constants/theme';
 import { Card } from './Card';
-import { Divider } from './Divider';
+import { DividedList } from './DividedList';
 
-/** A card of rows, such as ListRow or KeyValueRow, with a divider between each two. */
+/** A DividedList in a card. */
 export function ListCard({ children }) {
   return (
     <Card style={styles.card}>
-      {Children.toArray(children).map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 ? <Divider /> : null}
-          {row}
-        </Fragment>
-      ))}
+      <DividedList>{children}</DividedList>
     </Card>
   );
 }

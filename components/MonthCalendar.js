@@ -23,14 +23,13 @@ export function MonthCalendar({
   selectedDate,
   selectedRange,
   marks = {},
-  isUnmarkedDisabled,
   onSelectDate,
 }) {
   const { fromDate, toDate } = selectedRange ?? { fromDate: selectedDate, toDate: selectedDate };
   const monthRange = getMonthRange(month);
 
   function getMarking(date) {
-    const mark = marks[date] ?? { isDisabled: isUnmarkedDisabled };
+    const mark = marks[date] ?? {};
     return {
       ...mark,
       isDisabled: mark.isDisabled || date < minDate || date > maxDate,

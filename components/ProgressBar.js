@@ -4,7 +4,7 @@ import { RADII } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 
 /** `progress` runs from 0 to 1. `label` is the accessibility label. */
-export function ProgressBar({ progress, label, color = 'primary', style }) {
+export function ProgressBar({ progress, label }) {
   const { colors } = useTheme();
   const percent = Math.round(progress * 100);
   return (
@@ -15,9 +15,9 @@ export function ProgressBar({ progress, label, color = 'primary', style }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.border }, style]}
+      style={[styles.track, { backgroundColor: colors.border }]}
     >
-      <View style={[styles.track, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <View style={[styles.track, { width: `${percent}%`, backgroundColor: colors.primary }]} />
     </View>
   );
 }

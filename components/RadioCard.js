@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 
 /** `children` are shown inside the card while it is selected. */
-export function RadioCard({ icon, title, subtitle, isSelected, onPress, disabled, children }) {
+export function RadioCard({ icon, title, subtitle, isSelected, onPress, children }) {
   const { colors } = useTheme();
   return (
     <View
@@ -31,7 +31,6 @@ export function RadioCard({ icon, title, subtitle, isSelected, onPress, disabled
           />
         }
         hasChevron={false}
-        disabled={disabled}
         onPress={onPress}
         style={styles.row}
       />

@@ -51,7 +51,7 @@ function SceneArtwork({ scene, viewport, scrimHeight }) {
  * A spot's artwork. It fills its parent absolutely and reframes itself for any aspect ratio. It mirrors in RTL, so the
  * kite stays clear of text at the start edge. `scrimHeight` darkens that many points at the top for white text.
  */
-export function Scene({ spotCode, scrimHeight, style }) {
+export function Scene({ spotCode, scrimHeight }) {
   const { isRtl } = useLocalization();
   const [viewport, setViewport] = useState(null);
   const scene = SCENES[spotCode] ?? SCENES['el-gouna'];
@@ -64,7 +64,7 @@ export function Scene({ spotCode, scrimHeight, style }) {
     <View
       aria-hidden
       onLayout={handleLayout}
-      style={[StyleSheet.absoluteFill, { backgroundColor: scene.sky[0] }, isRtl && styles.mirrored, style]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: scene.sky[0] }, isRtl && styles.mirrored]}
     >
       {viewport ? <SceneArtwork scene={scene} viewport={viewport} scrimHeight={scrimHeight} /> : null}
     </View>

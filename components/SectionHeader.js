@@ -5,17 +5,12 @@ import { Text } from './Text';
 import { TextLink } from './TextLink';
 
 /** `action` is `{ label, onPress, icon? }`. */
-export function SectionHeader({ title, caption, action, style }) {
+export function SectionHeader({ title, action, style }) {
   return (
     <Row gap="md" justify="between" style={style}>
       <Text role="heading" variant="heading">
         {title}
       </Text>
-      {caption ? (
-        <Text variant="caption" color="textMuted" align="end">
-          {caption}
-        </Text>
-      ) : null}
       {action ? <TextLink {...action} style={styles.action} /> : null}
     </Row>
   );

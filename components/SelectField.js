@@ -20,7 +20,6 @@ export function SelectField({
   isExpanded,
   error,
   hint,
-  style,
   ...touchableProps
 }) {
   const { colors } = useTheme();
@@ -29,7 +28,7 @@ export function SelectField({
   const inlineChevron = isExpanded ? 'chevron-up' : 'chevron-down';
 
   return (
-    <Stack gap="xs" style={style}>
+    <Stack gap="xs">
       <Touchable
         aria-label={formatList([label, text].filter(Boolean))}
         aria-expanded={isExpanded}

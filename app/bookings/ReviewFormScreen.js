@@ -6,9 +6,9 @@ import { getActionRefusalReason } from '../../functions/domain/bookingTransition
 import { useNow } from '../../hooks/useNow';
 import { AppScreen } from '../shared/AppScreen';
 import { BackHeader } from '../shared/BackHeader';
+import { SuccessMessage } from '../shared/SuccessMessage';
 import { BookingLoader } from './BookingLoader';
 import { ReviewForm } from './ReviewForm';
-import { SuccessMessage } from './SuccessMessage';
 
 function BookingReview({ booking }) {
   const navigation = useNavigation();

@@ -4,11 +4,9 @@ import { useState } from 'react';
 import { Divider, IconButton, OptionSheet, Tick } from '../../components';
 import { useLocalization } from '../../context/LocalizationContext';
 import { BackHeader } from '../shared/BackHeader';
+import { getBlockOption } from '../shared/getBlockOption';
 
 function listMenuOptions(t, { counterpart, hasReceivedMessage }) {
-  const blockOption = counterpart.isBlocked
-    ? { value: 'unblock', icon: 'lock-open-outline', label: t('common.blocking.actions.unblock') }
-    : { value: 'block', icon: 'ban-outline', label: t('common.blocking.actions.block'), isDanger: true };
   return [
     { value: 'booking', icon: 'ticket-outline', label: t('chat.menu.booking') },
     hasReceivedMessage && {
@@ -18,7 +16,7 @@ function listMenuOptions(t, { counterpart, hasReceivedMessage }) {
       subtitle: t('chat.menu.reportMessageHint'),
     },
     counterpart.provider && { value: 'reportProfile', icon: 'flag-outline', label: t('chat.menu.reportProfile') },
-    counterpart.id && blockOption,
+    counterpart.id && getBlockOption(t, counterpart),
   ].filter(Boolean);
 }
 

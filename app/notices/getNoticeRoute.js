@@ -1,13 +1,6 @@
-const VERIFICATION_KINDS = [
-  'document_approved',
-  'document_rejected',
-  'verification_approved',
-  'verification_rejected',
-  'tick_granted',
-  'tick_removed',
-  'certificate_expiring',
-  'certificate_expired',
-];
+import { AUDIT_ACTIONS } from '../../functions/domain/verification';
+
+const VERIFICATION_KINDS = [...AUDIT_ACTIONS, 'certificate_expiring'];
 
 const DEFAULT_ROUTES = {
   rider: { name: 'Tabs', params: { screen: 'Notices' } },

@@ -3,7 +3,7 @@ import { useLocalization } from '../../context/LocalizationContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { ActionButton } from '../shared/ActionButton';
-import { FooterNote } from './FooterNote';
+import { FooterNote } from '../shared/FooterNote';
 
 export function PayFooter({ form: { submission, submitForm }, depositEgp, isDeclined }) {
   const { t, formatMoney } = useLocalization();

@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useLocalization } from '../../context/LocalizationContext';
 import { useServices } from '../../context/ServicesContext';
-import { SuccessMessage } from '../bookings/SuccessMessage';
 import { usePushRegistration } from '../notices/usePushRegistration';
 import { AppScreen } from '../shared/AppScreen';
+import { SuccessMessage } from '../shared/SuccessMessage';
 
 const DISPLAY_DURATION_MS = 1500;
 

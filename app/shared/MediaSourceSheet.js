@@ -1,7 +1,6 @@
-import { Fragment, useEffect, useEffectEvent, useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { Banner, Divider, ListRow, Sheet } from '../../components';
+import { Banner, DividedList, ListRow, Sheet } from '../../components';
 import { useLocalization } from '../../context/LocalizationContext';
 import { useServices } from '../../context/ServicesContext';
 import { MAX_UPLOAD_MEGABYTES } from '../../functions/domain/limits';
@@ -55,20 +54,18 @@ export function MediaSourceSheet({ title, isDocument, onPick, onClose }) {
         />
       ) : null}
       {picking.errorMessage ? <Banner tone="danger" message={picking.errorMessage} /> : null}
-      <View>
-        {(isDocument ? DOCUMENT_SOURCES : PHOTO_SOURCES).map(({ pickerName, icon }, index) => (
-          <Fragment key={pickerName}>
-            {index > 0 ? <Divider /> : null}
-            <ListRow
-              icon={icon}
-              title={t(`verification.upload.sources.${pickerName}`)}
-              disabled={isBusy}
-              hasChevron={false}
-              onPress={() => picking.run(pickerName)}
-            />
-          </Fragment>
+      <DividedList>
+        {(isDocument ? DOCUMENT_SOURCES : PHOTO_SOURCES).map(({ pickerName, icon }) => (
+          <ListRow
+            key={pickerName}
+            icon={icon}
+            title={t(`verification.upload.sources.${pickerName}`)}
+            disabled={isBusy}
+            hasChevron={false}
+            onPress={() => picking.run(pickerName)}
+          />
         ))}
-      </View>
+      </DividedList>
     </Sheet>
   );
 }

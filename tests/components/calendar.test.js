@@ -30,10 +30,8 @@ test('days and months before minDate are disabled', async () => {
   expect(screen.getByLabelText('Previous month')).toBeDisabled();
 });
 
-test('isUnmarkedDisabled leaves only marked days enabled', async () => {
-  await renderComponent(
-    <MonthCalendar month="2027-03" isUnmarkedDisabled marks={{ '2027-03-16': { dots: ['accent'] } }} />,
-  );
+test('a mark with isDisabled disables only its day', async () => {
+  await renderComponent(<MonthCalendar month="2027-03" marks={{ '2027-03-15': { isDisabled: true } }} />);
 
   expect(getMarchDay(15)).toBeDisabled();
   expect(getMarchDay(16)).toBeEnabled();

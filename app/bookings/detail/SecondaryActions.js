@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button, ButtonRow, Stack, Text } from '../../../components';
+import { Button, ButtonRow, DisabledReason, Stack } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { ReportSheet } from '../../reports/ReportSheet';
@@ -55,11 +55,7 @@ export function SecondaryActions({ booking, actions }) {
           onPress={() => setOpenSheetName('report')}
         />
       ) : null}
-      {offlineReason ? (
-        <Text variant="caption" color="textMuted" align="center">
-          {offlineReason}
-        </Text>
-      ) : null}
+      <DisabledReason reason={offlineReason} />
       {openSheetName === 'cancel' ? <CancelSheet booking={booking} onClose={closeSheet} /> : null}
       {openSheetName === 'report' ? (
         <ReportSheet targetType="booking" targetId={booking.id} onClose={closeSheet} />

@@ -1,6 +1,4 @@
-import { Fragment } from 'react';
-
-import { Avatar, Divider, KeyValueRow, ListRow, Stack } from '../../../components';
+import { Avatar, DividedList, KeyValueRow, ListRow } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useAction } from '../../../hooks/useAction';
 import { ActionConfirmationSheet } from '../../shared/ActionConfirmationSheet';
@@ -35,15 +33,12 @@ export function AwayConflictSheet({ bookings, period, onConfirm, onClose }) {
       cancelLabel={t('calendar.away.otherDates')}
       onClose={onClose}
     >
-      <Stack>
+      <DividedList>
         {bookings.map((booking) => (
-          <Fragment key={booking.id}>
-            <ConflictRow booking={booking} />
-            <Divider />
-          </Fragment>
+          <ConflictRow key={booking.id} booking={booking} />
         ))}
         <KeyValueRow isEmphasized label={t('dashboard.weather.refundTotal')} value={amount} />
-      </Stack>
+      </DividedList>
     </ActionConfirmationSheet>
   );
 }

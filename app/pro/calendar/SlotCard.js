@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Badge, Icon, ListCard, Row, Stack, Text, Touchable } from '../../../components';
 import { SPACING } from '../../../constants/theme';
 import { useLocalization } from '../../../context/LocalizationContext';
+import { useBookingLabels } from '../../bookings/useBookingLabels';
 import { BookingStatusBadge } from '../../shared/BookingStatusBadge';
-import { useSessionLabels } from '../dashboard/useSessionLabels';
 
 const STATUS_TONES = { open: 'success', slot_full: 'info', slot_closed: 'danger', provider_away: 'warning' };
 
 function RiderRow({ booking, now }) {
   const navigation = useNavigation();
   const { formatDetails } = useLocalization();
-  const { riderFirstName, riderCount } = useSessionLabels(booking);
+  const { riderFirstName, riderCount } = useBookingLabels(booking);
 
   return (
     <Touchable onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })} style={styles.row}>

@@ -4,9 +4,9 @@ import { Banner } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useAction } from '../../../hooks/useAction';
+import { useBookingLabels } from '../../bookings/useBookingLabels';
 import { ActionConfirmationSheet } from '../../shared/ActionConfirmationSheet';
 import { DecisionCard } from '../dashboard/DecisionCard';
-import { useSessionLabels } from '../dashboard/useSessionLabels';
 
 function NoShowSheet({ bookingId, riderFirstName, onClose }) {
   const { api } = useServices();
@@ -31,7 +31,7 @@ function NoShowSheet({ bookingId, riderFirstName, onClose }) {
 export function AttendanceCard({ booking, onPress }) {
   const { api } = useServices();
   const { t, formatDateTime, formatDetails } = useLocalization();
-  const { riderFirstName, offerTitle } = useSessionLabels(booking);
+  const { riderFirstName, offerTitle } = useBookingLabels(booking);
   const [isNoShowOpen, setIsNoShowOpen] = useState(false);
   const recording = useAction(() => api.callFunction('recordAttendance', { bookingId: booking.id, attended: true }));
 

@@ -8,14 +8,14 @@ import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useAction } from '../../../hooks/useAction';
 import { useBooking } from '../../bookings/useBooking';
+import { useBookingLabels } from '../../bookings/useBookingLabels';
 import { ActionButton } from '../../shared/ActionButton';
-import { useSessionLabels } from '../dashboard/useSessionLabels';
 import { ResultHeading } from './ResultHeading';
 
 function CheckedInBooking({ booking }) {
   const { colors } = useTheme();
   const { t, formatDetails, formatMoney, formatTime } = useLocalization();
-  const { riderFirstName, offerTitle, riderCount } = useSessionLabels(booking);
+  const { riderFirstName, offerTitle, riderCount } = useBookingLabels(booking);
   const { color, background } = booking.cashReceived ? TONES.success : TONES.neutral;
 
   return (

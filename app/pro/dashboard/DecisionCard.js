@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Button, ButtonRow, Card, IconTile, ListRow, Text } from '../../../components';
+import { Button, ButtonRow, Card, DisabledReason, IconTile, ListRow } from '../../../components';
 import { MIN_TARGET_SIZE } from '../../../constants/theme';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 
@@ -19,11 +19,7 @@ export function DecisionCard({ icon, title, subtitle, onPress, negativeAnswer, p
         style={styles.heading}
       />
       {children}
-      {offlineReason ? (
-        <Text variant="caption" color="textMuted" align="center">
-          {offlineReason}
-        </Text>
-      ) : null}
+      <DisabledReason reason={offlineReason} />
       <ButtonRow>
         <Button variant="secondary" isCompact disabled={isDisabled} {...negativeAnswer} />
         <Button variant="soft" isCompact disabled={isDisabled} {...positiveAnswer} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, ButtonRow, Stack, Text } from '../../../components';
+import { Button, ButtonRow, DisabledReason, Stack } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 
@@ -26,11 +26,7 @@ export function QuickActions({ today }) {
           onPress={() => navigation.navigate('WeatherCall', { date: today })}
         />
       </ButtonRow>
-      {offlineReason ? (
-        <Text variant="caption" color="textMuted" align="center">
-          {offlineReason}
-        </Text>
-      ) : null}
+      <DisabledReason reason={offlineReason} />
     </Stack>
   );
 }

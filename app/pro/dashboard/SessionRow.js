@@ -6,13 +6,13 @@ import { Row, Stack, Text, Touchable } from '../../../components';
 import { SPACING } from '../../../constants/theme';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { getBookingActions } from '../../../functions/domain/bookingTransitions';
+import { useBookingLabels } from '../../bookings/useBookingLabels';
 import { BookingStatusBadge } from '../../shared/BookingStatusBadge';
-import { useSessionLabels } from './useSessionLabels';
 
 export const SessionRow = memo(function SessionRow({ booking, now }) {
   const navigation = useNavigation();
   const { t, formatDetails, formatMoney, formatTime } = useLocalization();
-  const { riderFirstName, riderCount, offerTitle } = useSessionLabels(booking);
+  const { riderFirstName, riderCount, offerTitle } = useBookingLabels(booking);
   const isCashOutstanding = getBookingActions({ booking, role: 'pro', now }).includes('recordCash');
 
   function describeCash() {

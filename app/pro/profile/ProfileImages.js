@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { Card, Divider } from '../../../components';
-import { getCoverSpotCode } from '../../search/getCoverSpotCode';
+import { getCoverSpotCode } from '../../shared/getCoverSpotCode';
 import { PhotoField } from '../../shared/PhotoField';
 
 export const ProfileImages = memo(function ProfileImages({ provider }) {

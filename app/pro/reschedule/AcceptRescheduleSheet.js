@@ -1,4 +1,4 @@
-import { Banner, Divider, KeyValueRow, Stack } from '../../../components';
+import { Banner, DividedList, KeyValueRow } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useServices } from '../../../context/ServicesContext';
 import { getCancellationRefund } from '../../../functions/domain/refunds';
@@ -41,11 +41,10 @@ export function AcceptRescheduleSheet({ request, booking, now, onClose }) {
       error={isSlotUnavailable ? t('dashboard.move.slotUnavailable') : acceptance.errorMessage}
       onClose={onClose}
     >
-      <Stack>
+      <DividedList>
         <KeyValueRow label={t('dashboard.move.from')} value={formatDateTime(request.oldStart)} />
-        <Divider />
         <KeyValueRow label={t('dashboard.move.to')} value={formatDateTime(request.newStart)} isEmphasized />
-      </Stack>
+      </DividedList>
       <ChangedTerms request={request} booking={booking} />
       {newPercent > oldPercent ? (
         <Banner tone="warning" message={t('dashboard.move.restoredRefund', { oldPercent, newPercent })} />

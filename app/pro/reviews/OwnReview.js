@@ -1,8 +1,6 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button, IconButton, Text } from '../../../components';
-import { SPACING } from '../../../constants/theme';
+import { Button, Text } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { ReviewCard } from '../../search/profile/ReviewCard';
@@ -29,24 +27,9 @@ export const OwnReview = memo(function OwnReview({ review, providerName, onReply
     );
   }
 
-  const reportButton = (
-    <IconButton
-      icon="flag-outline"
-      size={17}
-      color="textMuted"
-      label={t('profile.reviews.report')}
-      onPress={() => onReport(review)}
-      style={styles.reportButton}
-    />
-  );
-
   return (
-    <ReviewCard review={review} providerName={providerName} trailing={reportButton}>
+    <ReviewCard review={review} providerName={providerName} onReport={() => onReport(review)}>
       {renderReplyAction()}
     </ReviewCard>
   );
-});
-
-const styles = StyleSheet.create({
-  reportButton: { marginEnd: -SPACING.md },
 });

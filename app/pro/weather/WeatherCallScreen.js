@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { Button } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
-import { SuccessMessage } from '../../bookings/SuccessMessage';
 import { AppScreen } from '../../shared/AppScreen';
+import { SuccessMessage } from '../../shared/SuccessMessage';
 import { WeatherCallForm } from './WeatherCallForm';
 
 export function WeatherCallScreen({ navigation, route }) {

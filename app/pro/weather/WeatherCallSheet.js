@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Divider, KeyValueRow, Stack } from '../../../components';
+import { DividedList, KeyValueRow } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useAction } from '../../../hooks/useAction';
@@ -32,11 +32,10 @@ export function WeatherCallSheet({ date, liveImpact, onDeclared, onClose }) {
       cancelLabel={t('dashboard.weather.keep')}
       onClose={onClose}
     >
-      <Stack>
+      <DividedList>
         <KeyValueRow label={t('dashboard.weather.affectedRiders')} value={formatNumber(riderCount)} />
-        <Divider />
         <KeyValueRow label={t('dashboard.weather.refundTotal')} value={amount} isEmphasized />
-      </Stack>
+      </DividedList>
     </ActionConfirmationSheet>
   );
 }

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Badge, Icon, ListCard, ListRow, Row, Text } from '../../../components';
 import { SPACING } from '../../../constants/theme';
 import { useLocalization } from '../../../context/LocalizationContext';
-import { useSessionLabels } from '../dashboard/useSessionLabels';
+import { useBookingLabels } from '../../bookings/useBookingLabels';
 import { CheckboxRow } from './CheckboxRow';
 
 function EffectRow({ effect: { booking, outcome, refundEgp }, isSelected }) {
   const { t, formatDetails, formatMoney } = useLocalization();
-  const { riderFirstName, riderCount } = useSessionLabels(booking);
+  const { riderFirstName, riderCount } = useBookingLabels(booking);
 
   return (
     <Row accessible gap="md" style={styles.effect}>

@@ -25,14 +25,7 @@ function DatesSection({ form, isOnlySection }) {
 
 function RidersSection({ form }) {
   const { t } = useLocalization();
-  return (
-    <Stepper
-      label={t('search.filters.riders')}
-      max={RIDER_COUNT_RANGE.max}
-      value={form.values.riders}
-      onChange={(riders) => form.setFieldValue('riders', riders)}
-    />
-  );
+  return <Stepper label={t('search.filters.riders')} max={RIDER_COUNT_RANGE.max} {...form.getChoiceProps('riders')} />;
 }
 
 function LevelSection({ form }) {
@@ -54,8 +47,7 @@ function LanguagesSection({ form }) {
       isMultiple
       label={t('search.filters.languages')}
       options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_ENDONYMS[value] }))}
-      value={form.values.languages}
-      onChange={(languages) => form.setFieldValue('languages', languages)}
+      {...form.getChoiceProps('languages')}
     />
   );
 }
@@ -87,8 +79,7 @@ function ProviderTypesSection({ form }) {
       isMultiple
       label={t('search.filters.providerTypes')}
       options={PROVIDER_TYPES.map((value) => ({ value, label: t(`catalog.providerTypes.${value}`) }))}
-      value={form.values.providerTypes}
-      onChange={(providerTypes) => form.setFieldValue('providerTypes', providerTypes)}
+      {...form.getChoiceProps('providerTypes')}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { Button, Row, Stack, Text } from '../../../components';
+import { Button, DisabledReason, Row, Stack, Text } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 
@@ -12,11 +12,7 @@ export function BookingFooter({ priceEgp, slotPickerParams }) {
 
   return (
     <>
-      {offlineReason ? (
-        <Text variant="caption" color="textMuted" align="center">
-          {offlineReason}
-        </Text>
-      ) : null}
+      <DisabledReason reason={offlineReason} />
       <Row gap="md" justify="between">
         <Stack style={styles.price}>
           <Text variant="heading">{formatMoney(priceEgp)}</Text>

@@ -6,7 +6,7 @@ import { SPACING } from '../../../constants/theme';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useQuery } from '../../../hooks/useQuery';
 import { AppScreen } from '../../shared/AppScreen';
-import { getCoverSpotCode } from '../getCoverSpotCode';
+import { getCoverSpotCode } from '../../shared/getCoverSpotCode';
 import { useSearch } from '../SearchProvider';
 import { AwayCard } from './AwayCard';
 import { BookingFooter } from './BookingFooter';

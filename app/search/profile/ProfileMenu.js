@@ -6,6 +6,7 @@ import { useAuth } from '../../../context/AuthContext';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { ReportSheet } from '../../reports/ReportSheet';
 import { BlockUserSheet } from '../../shared/BlockUserSheet';
+import { getBlockOption } from '../../shared/getBlockOption';
 
 export function ProfileMenu({ provider }) {
   const navigation = useNavigation();
@@ -14,9 +15,7 @@ export function ProfileMenu({ provider }) {
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
   const reportOption = { value: 'report', icon: 'flag-outline', label: t('profile.menu.report') };
-  const blockOption = user?.blockedUserIds.includes(provider.id)
-    ? { value: 'unblock', icon: 'lock-open-outline', label: t('common.blocking.actions.unblock') }
-    : { value: 'block', icon: 'ban-outline', label: t('common.blocking.actions.block'), isDanger: true };
+  const blockOption = getBlockOption(t, { isBlocked: user?.blockedUserIds.includes(provider.id) });
 
   function handleSelect(optionValue) {
     if (role) setOpenSheetName(optionValue);

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Cover } from '../../../components';
 import { SPACING } from '../../../constants/theme';
-import { getCoverSpotCode } from '../getCoverSpotCode';
+import { getCoverSpotCode } from '../../shared/getCoverSpotCode';
 import { ProfileSummary } from './ProfileSummary';
 
 /** The top of a provider's profile as riders see it, in a card. */

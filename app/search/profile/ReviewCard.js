@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Card, Row, Stack, StarRating, Text } from '../../../components';
-import { RADII } from '../../../constants/theme';
+import { Avatar, Card, IconButton, Row, Stack, StarRating, Text } from '../../../components';
+import { RADII, SPACING } from '../../../constants/theme';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { ExpandableText } from './ExpandableText';
 
-/** `trailing` follows the author's name, and `children` are actions below the text. */
-export function ReviewCard({ review, providerName, trailing, children }) {
+/** `onReport` adds a report button, and `children` are actions below the text. */
+export function ReviewCard({ review, providerName, onReport, children }) {
   const { colors } = useTheme();
   const { t, formatDateWithYear } = useLocalization();
 
@@ -26,7 +26,16 @@ export function ReviewCard({ review, providerName, trailing, children }) {
             </Text>
           </Row>
         </Stack>
-        {trailing}
+        {onReport ? (
+          <IconButton
+            icon="flag-outline"
+            size={17}
+            color="textMuted"
+            label={t('profile.reviews.report')}
+            onPress={onReport}
+            style={styles.reportButton}
+          />
+        ) : null}
       </Row>
       {review.text ? <ExpandableText text={review.text} /> : null}
       {review.reply ? (
@@ -43,5 +52,6 @@ export function ReviewCard({ review, providerName, trailing, children }) {
 }
 
 const styles = StyleSheet.create({
+  reportButton: { marginEnd: -SPACING.md },
   reply: { borderRadius: RADII.field },
 });

@@ -6,7 +6,7 @@ import { Avatar, Card, Cover, RatingSummary, Row, Stack, Text, Tick } from '../.
 import { SPACING } from '../../../constants/theme';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { LEVELS } from '../../../functions/domain/catalog';
-import { getCoverSpotCode } from '../getCoverSpotCode';
+import { getCoverSpotCode } from '../../shared/getCoverSpotCode';
 import { IconCaption } from '../IconCaption';
 import { useSearch } from '../SearchProvider';
 import { AvailabilityBadge } from './AvailabilityBadge';

@@ -2,7 +2,7 @@ import { Text } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { getRefundDeadlines } from '../../../functions/domain/refunds';
 import { useNow } from '../../../hooks/useNow';
-import { FooterNote } from '../../payment/FooterNote';
+import { FooterNote } from '../../shared/FooterNote';
 
 /** Returns one sentence for each refund deadline of `policy` that is still ahead for a session at `start`. */
 function useDeadlineSentences({ policy, start }) {

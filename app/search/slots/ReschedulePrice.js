@@ -1,6 +1,6 @@
 import { KeyValueRow, ListCard } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
-import { FooterNote } from '../../payment/FooterNote';
+import { FooterNote } from '../../shared/FooterNote';
 
 export function CashChangeNote({ changeEgp }) {
   const { t, formatMoney } = useLocalization();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Row, Text } from '../../../components';
+import { Banner, Button, DisabledReason, Row } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useServices } from '../../../context/ServicesContext';
 import { RejectionSheet } from './RejectionSheet';
@@ -24,11 +24,7 @@ export function DecisionButtons({ provider, review }) {
   return (
     <>
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-      {disabledReason ? (
-        <Text variant="caption" color="textMuted" align="center">
-          {disabledReason}
-        </Text>
-      ) : null}
+      <DisabledReason reason={disabledReason} />
       <Row gap="sm" align="stretch">
         <Button
           variant="dangerOutline"

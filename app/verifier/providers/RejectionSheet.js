@@ -1,14 +1,12 @@
-import { TextField } from '../../../components';
-import { useLocalization } from '../../../context/LocalizationContext';
-import { MAX_REASON_LENGTH, rejectProviderSchema } from '../../../functions/domain/schemas/verification';
+import { rejectProviderSchema } from '../../../functions/domain/schemas/verification';
 import { useForm } from '../../../hooks/useForm';
 import { ActionConfirmationSheet } from '../../shared/ActionConfirmationSheet';
+import { ReasonField } from '../ReasonField';
 
 const rejectionSchema = rejectProviderSchema.pick(['reason']);
 
 /** Asks for the reason that `onReject(reason)` needs. Closing the sheet keeps what was typed. */
 export function RejectionSheet({ onReject, onClose, ...sheetProps }) {
-  const { t } = useLocalization();
   const form = useForm({
     schema: rejectionSchema,
     initialValues: { reason: '' },
@@ -26,13 +24,7 @@ export function RejectionSheet({ onReject, onClose, ...sheetProps }) {
       onClose={onClose}
       {...sheetProps}
     >
-      <TextField
-        multiline
-        label={t('verifier.rejection.reason')}
-        hint={t('verifier.rejection.reasonHint')}
-        characterLimit={MAX_REASON_LENGTH}
-        {...form.getTextFieldProps('reason')}
-      />
+      <ReasonField form={form} />
     </ActionConfirmationSheet>
   );
 }

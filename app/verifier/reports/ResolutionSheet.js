@@ -1,10 +1,9 @@
-import { TextField } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useServices } from '../../../context/ServicesContext';
 import { resolveReportSchema } from '../../../functions/domain/schemas/reports';
-import { MAX_REASON_LENGTH } from '../../../functions/domain/schemas/verification';
 import { useForm } from '../../../hooks/useForm';
 import { ActionConfirmationSheet } from '../../shared/ActionConfirmationSheet';
+import { ReasonField } from '../ReasonField';
 
 /** Confirms one `resolution` of `report`. Closing the sheet keeps the typed reason. */
 export function ResolutionSheet({ report: { id, content }, resolution, onClose, ...sheetProps }) {
@@ -30,15 +29,7 @@ export function ResolutionSheet({ report: { id, content }, resolution, onClose, 
       onClose={onClose}
       {...sheetProps}
     >
-      {resolution === 'reject_provider' ? (
-        <TextField
-          multiline
-          label={t('verifier.rejection.reason')}
-          hint={t('verifier.rejection.reasonHint')}
-          characterLimit={MAX_REASON_LENGTH}
-          {...form.getTextFieldProps('reason')}
-        />
-      ) : null}
+      {resolution === 'reject_provider' ? <ReasonField form={form} /> : null}
     </ActionConfirmationSheet>
   );
 }

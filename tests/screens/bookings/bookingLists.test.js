@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { BookingCacheSync } from '../../../app/bookings/BookingCacheSync';
 import { BookingDetailScreen } from '../../../app/bookings/BookingDetailScreen';

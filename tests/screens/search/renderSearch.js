@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { HomeScreen } from '../../../app/search/HomeScreen';
 import { ProviderProfileScreen } from '../../../app/search/profile/ProviderProfileScreen';

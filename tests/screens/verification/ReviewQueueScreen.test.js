@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ReviewQueueScreen } from '../../../app/verifier/providers/ReviewQueueScreen';
 import { buildProvider, NOW } from '../../support/builders';
