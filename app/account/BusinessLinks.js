@@ -10,7 +10,7 @@ export function BusinessLinks() {
   const { t } = useLocalization();
   const { data: provider } = useOwnProvider();
   const unreadCount = useUnreadNoticeCount();
-  const noticesTitle = t('common.tabs.notices');
+  const noticesTitle = t('notices.title');
 
   return (
     <ListCard>

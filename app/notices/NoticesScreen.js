@@ -21,7 +21,7 @@ function NoticesHeader({ markAllAction }) {
   const { role } = useAuth();
   const { t } = useLocalization();
   const unreadCount = useUnreadNoticeCount();
-  const title = t('common.tabs.notices');
+  const title = t('notices.title');
   const markAllButton = unreadCount ? (
     <IconButton
       variant="soft"

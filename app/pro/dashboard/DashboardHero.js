@@ -45,7 +45,7 @@ export function DashboardHero({ provider, now, overlap }) {
       <IconButton
         variant="onImage"
         icon="notifications-outline"
-        label={t('common.tabs.notices')}
+        label={t('notices.title')}
         badgeCount={unreadCount}
         onPress={() => navigation.navigate('Notices')}
         style={[styles.noticesButton, { top: insets.top + SPACING.sm }]}

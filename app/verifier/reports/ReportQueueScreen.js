@@ -19,7 +19,7 @@ export function ReportQueueScreen() {
   const toggleStatus = () => setStatus(status === 'open' ? 'resolved' : 'open');
 
   return (
-    <AppScreen header={<Header isLarge title={t('common.tabs.reports')} />} isScrollable={false}>
+    <AppScreen header={<Header isLarge title={t('reports.queue.title')} />} isScrollable={false}>
       <SegmentedControl
         options={REPORT_STATUSES.map((value) => ({ value, label: t(`reports.queue.statuses.${value}`) }))}
         value={status}
