@@ -7,23 +7,8 @@ import { useQuery } from '../../hooks/useQuery';
 import { useLocation } from './spots/useLocation';
 
 const DEFAULT_SPOT_CODE = 'el-gouna';
-const DEFAULT_CRITERIA = { filters: DEFAULT_FILTERS, sortOrder: 'rating' };
 
 const SearchContext = createContext(null);
-
-/** Resets on sign-out by comparing `signOutCount`, because a `key` on the provider would remount the navigator. */
-function useCriteria() {
-  const signOutCount = useCache((cache) => cache.signOutCount);
-  const [storedCriteria, setStoredCriteria] = useState(null);
-  const criteria = storedCriteria?.signOutCount === signOutCount ? storedCriteria : DEFAULT_CRITERIA;
-
-  return {
-    filters: criteria.filters,
-    sortOrder: criteria.sortOrder,
-    setFilters: (filters) => setStoredCriteria({ ...criteria, filters, signOutCount }),
-    setSortOrder: (sortOrder) => setStoredCriteria({ ...criteria, sortOrder, signOutCount }),
-  };
-}
 
 /** Holds the search criteria and the one subscription to the chosen spot's listings, which all search screens share. */
 export function SearchProvider({ children }) {
@@ -33,10 +18,13 @@ export function SearchProvider({ children }) {
   const setSpotCode = useCache((cache) => cache.setSpotCode);
   const listingsQuery = useQuery('listListings', canBook && { spotCode }, { cacheKey: `listings/${spotCode}` });
   const location = useLocation({ isEnabled: canBook });
-  const criteria = useCriteria();
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const [sortOrder, setSortOrder] = useState('rating');
 
   return (
-    <SearchContext value={{ ...criteria, canBook, spotCode, setSpotCode, listingsQuery, location }}>
+    <SearchContext
+      value={{ filters, setFilters, sortOrder, setSortOrder, canBook, spotCode, setSpotCode, listingsQuery, location }}
+    >
       {children}
     </SearchContext>
   );

@@ -70,7 +70,6 @@ export function SlotPicker({ provider, offer, initialDate, initialRiders = 1 }) 
       <SlotCalendar provider={provider} dateSelection={dateSelection} slotSelection={slotSelection}>
         <Stepper
           label={t('payment.slots.riders')}
-          error={riders < preferredSeats ? seatLimitText : null}
           hint={riders === maxRiders && riders < offer.maxRiders ? seatLimitText : null}
           value={riders}
           max={maxRiders}

@@ -1,10 +1,12 @@
 import { AsyncContent, Banner, Row, Skeleton, SkeletonGroup, Stack, Text } from '../../../components';
 import { RADII } from '../../../constants/theme';
 import { useLocalization } from '../../../context/LocalizationContext';
+import { useServices } from '../../../context/ServicesContext';
 import { SLOT_TILE_HEIGHT, SlotTile } from './SlotTile';
 
 /** `selection` is the result of `useSlotSelection` for `date`. */
 export function SlotTimes({ date, selection: { slotsQuery, slots, selectedSlot, selectSlot } }) {
+  const { device } = useServices();
   const { t, formatDate } = useLocalization();
   const skeleton = (
     <SkeletonGroup>
@@ -12,12 +14,17 @@ export function SlotTimes({ date, selection: { slotsQuery, slots, selectedSlot, 
     </SkeletonGroup>
   );
 
+  function handlePress(slot) {
+    device.haptics.notifySelection();
+    selectSlot(slot);
+  }
+
   function renderSlots() {
     if (slots.length === 0) return <Banner tone="neutral" message={t('payment.slots.noTimes')} />;
     return (
       <Row role="radiogroup" aria-label={formatDate(date)} gap="sm" align="stretch" isWrapping>
         {slots.map((slot) => (
-          <SlotTile key={slot.id} slot={slot} isSelected={slot === selectedSlot} onPress={() => selectSlot(slot)} />
+          <SlotTile key={slot.id} slot={slot} isSelected={slot === selectedSlot} onPress={() => handlePress(slot)} />
         ))}
       </Row>
     );

@@ -123,6 +123,18 @@ test('the end of a session closes every screen of that user', async () => {
   expect(app.getRoutes()).toMatchObject([{ name: 'Welcome' }]);
 });
 
+test("the end of a session resets that user's search filters", async () => {
+  const app = await launchApp(createFakeServices());
+  await pressControl('Filters');
+  await pressControl('Deutsch', 'checkbox');
+  await pressControl('Show coaches');
+
+  await app.emitSession(null);
+  await pressControl('Look around first');
+
+  expect(screen.getByText('Any dates • Any level')).toBeOnTheScreen();
+});
+
 describe('requested deletion', () => {
   function launchAfterRequest() {
     return launchApp(createFakeServices({ queries: { getUser: buildUser({ deletionRequestedAt: NOW }) } }));
