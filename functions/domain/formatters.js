@@ -1,7 +1,8 @@
 import { COAST_TIME_ZONE, getCoastTime } from './coastTime.js';
 import { createNumberFormatter, isRtlLocale, replaceNarrowSpaces } from './translator.js';
 
-const DATE_LOCALES = { en: 'en-GB', ar: 'ar-EG-u-nu-latn', pt: 'pt-PT' };
+// Portuguese stays 'pt': the short dates of 'pt-PT' have a month number instead of a name.
+const DATE_LOCALES = { en: 'en-GB', ar: 'ar-EG-u-nu-latn' };
 
 function createDateFormatter(locale, options) {
   const dateFormat = new Intl.DateTimeFormat(DATE_LOCALES[locale] ?? locale, { ...options, timeZone: COAST_TIME_ZONE });

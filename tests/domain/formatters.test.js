@@ -41,6 +41,10 @@ test.each([
   expect(createFormatters('en')[formatName](start)).toMatch(expected);
 });
 
+test('a short date in Portuguese names its month', () => {
+  expect(createFormatters('pt').formatDate(start)).toBe('ter., 16 de mar.');
+});
+
 test('an instant after midnight in Cairo is shown on the Cairo date', () => {
   expect(createFormatters('en').formatDayMonth(new Date('2027-03-15T22:30:00Z'))).toBe('16 Mar');
 });
