@@ -5,15 +5,18 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DirectionView } from './DirectionView';
 import { SheetPanel } from './SheetPanel';
 
+/** Hides the sheets of a covered screen, whose Modal would stay above a screen that a link or notification opens. */
+export const IsScreenFocusedContext = createContext(true);
 const SetNestedPanelContext = createContext(null);
 
 function SheetModal({ isVisible, hasExitAnimation, title, onClose, children }) {
+  const isScreenFocused = use(IsScreenFocusedContext);
   const [nestedPanelProps, setNestedPanelProps] = useState(null);
   const topPanelProps = nestedPanelProps ?? { title, onClose };
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

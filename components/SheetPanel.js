@@ -1,4 +1,5 @@
-import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Animated, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TARGET_SIZE, RADII, SPACING } from '../constants/theme';
@@ -15,6 +16,9 @@ export function SheetPanel({ title, subtitle, action, footer, onClose, children 
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   const { translateY, scrimOpacity, panHandlers } = useSheetMotion(onClose);
+
+  // KeyboardAvoidingView does not avoid a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <KeyboardSafeView>

@@ -44,7 +44,7 @@ export { Screen } from './Screen';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectField } from './SelectField';
-export { Sheet } from './Sheet';
+export { IsScreenFocusedContext, Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { SkeletonGroup } from './SkeletonGroup';
 export { Stack } from './Stack';

@@ -1,26 +1,18 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { Button, Sheet, Text } from '../../components';
 import { useLocalization } from '../../context/LocalizationContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { ActionButton } from '../shared/ActionButton';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
 
 /** Asks a rider who leaves the screen whether to keep or release the hold of `booking`. */
 export function LeavePaymentGuard({ booking }) {
   const navigation = useNavigation();
   const { api } = useServices();
   const { t, formatTime } = useLocalization();
-  const [blockedAction, setBlockedAction] = useState(null);
-  const closeSheet = () => setBlockedAction(null);
-
-  usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
-
-  function leaveScreen() {
-    closeSheet();
-    navigation.dispatch(blockedAction);
-  }
+  const { isLeaveRequested, leaveScreen, stayOnScreen } = useLeaveGuard({ isEnabled: true });
 
   const release = useAction(async () => {
     const { bookingStatus } = await api.callFunction('releaseHold', { bookingId: booking.id });
@@ -30,12 +22,12 @@ export function LeavePaymentGuard({ booking }) {
 
   return (
     <Sheet
-      isVisible={Boolean(blockedAction)}
+      isVisible={isLeaveRequested}
       title={t('payment.leave.title')}
-      onClose={closeSheet}
+      onClose={stayOnScreen}
       footer={
         <>
-          <Button label={t('payment.leave.stay')} disabled={release.isRunning} onPress={closeSheet} />
+          <Button label={t('payment.leave.stay')} disabled={release.isRunning} onPress={stayOnScreen} />
           <Button
             variant="secondary"
             label={t('payment.leave.keep')}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 
-import { Screen } from '../../components';
+import { IsScreenFocusedContext, Screen } from '../../components';
 import { useIsOnline } from '../../context/NetworkContext';
 import { useTheme } from '../../context/ThemeContext';
 import { OfflineBanner } from './OfflineBanner';
@@ -16,9 +16,9 @@ export function AppScreen({ offlineHint, hasDarkTop, ...screenProps }) {
   const { isDark } = useTheme();
 
   return (
-    <>
+    <IsScreenFocusedContext value={isFocused}>
       {isFocused ? <StatusBar style={isDark || hasDarkTop ? 'light' : 'dark'} /> : null}
       <Screen banner={isOnline ? null : <OfflineBanner hint={offlineHint} />} {...screenProps} />
-    </>
+    </IsScreenFocusedContext>
   );
 }

@@ -1,25 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
-
 import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { useLeaveGuard } from './useLeaveGuard';
 
 /** Asks before the user leaves a screen whose `form` has changes. The form's own `onSubmit` may navigate freely. */
 export function UnsavedChangesGuard({ form }) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
+  const { isLeaveRequested, leaveScreen, stayOnScreen } = useLeaveGuard({
+    isEnabled: form.isDirty && !form.submission.isRunning,
+  });
 
-  usePreventRemove(form.isDirty && !form.submission.isRunning, ({ data }) => setBlockedAction(data.action));
-
-  function discardChanges() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  }
-
-  return (
-    <DiscardChangesSheet
-      isVisible={Boolean(blockedAction)}
-      onConfirm={discardChanges}
-      onClose={() => setBlockedAction(null)}
-    />
-  );
+  return <DiscardChangesSheet isVisible={isLeaveRequested} onConfirm={leaveScreen} onClose={stayOnScreen} />;
 }

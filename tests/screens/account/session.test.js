@@ -21,7 +21,7 @@ async function launchApp(services = createFakeServices({ role: null })) {
     api: services.api,
     getRoutes: () => navigationRef.getRootState().routes,
     getScreenName: () => navigationRef.getCurrentRoute().name,
-    navigateTo: (name, params) => act(async () => navigationRef.navigate(name, params)),
+    navigateTo: (name, params) => act(async () => navigationRef.navigate(name, params, { pop: true })),
     emitSession: (session) => act(async () => services.api.emitSession(session)),
   };
 }
@@ -133,6 +133,41 @@ test("the end of a session resets that user's search filters", async () => {
   await pressControl('Look around first');
 
   expect(screen.getByText('Any dates • Any level')).toBeOnTheScreen();
+});
+
+test('a sheet is hidden while another screen covers its own', async () => {
+  const app = await launchApp(createFakeServices());
+  await pressControl('Filters');
+
+  await app.navigateTo('Help');
+
+  expect(screen.queryByText('Clear all', { includeHiddenElements: true })).toBeNull();
+});
+
+describe('a form with unsaved changes', () => {
+  async function launchChangedForm() {
+    const app = await launchApp(createFakeServices());
+    await app.navigateTo('EditAccount');
+    await typeText('Full name', 'Lena Berg');
+    return app;
+  }
+
+  test('asks before it is left', async () => {
+    await launchChangedForm();
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('does not block a screen that covers it', async () => {
+    const app = await launchChangedForm();
+    await app.navigateTo('Help');
+
+    await app.navigateTo('Tabs');
+
+    expect(app.getScreenName()).toBe('Explore');
+  });
 });
 
 describe('requested deletion', () => {
