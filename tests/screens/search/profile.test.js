@@ -190,6 +190,17 @@ describe('menu', () => {
 
     expect(api[methodName].mock.calls).toEqual([['pro-1']]);
   });
+
+  test('refuses to block a 201st user and names the limit', async () => {
+    const blockedUserIds = Array.from({ length: 200 }, (_, index) => `user-${index}`);
+    await renderProfile({ queries: { getUser: buildUser({ blockedUserIds }) } });
+
+    await pressControl('More options');
+    await pressControl('Block');
+
+    expect(screen.getByRole('button', { name: 'Block' })).toBeDisabled();
+    expect(screen.getByText(/up to 200 people/)).toBeOnTheScreen();
+  });
 });
 
 describe('reporting', () => {
