@@ -4,12 +4,14 @@ import { createAdjustableClock } from '../../dev/functions/fakes/createAdjustabl
 import { createFakeMediaStore } from '../../dev/functions/fakes/createFakeMediaStore.js';
 import { describeMediaStoreContract } from './mediaStoreContract.js';
 
-describeMediaStoreContract('the in-memory fake', () => {
-  const clock = createAdjustableClock();
-  const mediaStore = createFakeMediaStore(clock);
-  return {
-    mediaStore,
-    downloadFile: (url) => mediaStore.readFile(Object.fromEntries(new URL(url).searchParams)),
-    advanceMinutes: (minuteCount) => clock.setNow(addMinutes(clock.getNow(), minuteCount)),
-  };
+describe('the fake MediaStore', () => {
+  describeMediaStoreContract(() => {
+    const clock = createAdjustableClock();
+    const mediaStore = createFakeMediaStore(clock);
+    return {
+      mediaStore,
+      downloadFile: (url) => mediaStore.readFile(Object.fromEntries(new URL(url).searchParams)),
+      advanceMinutes: (minuteCount) => clock.setNow(addMinutes(clock.getNow(), minuteCount)),
+    };
+  });
 });
