@@ -7,6 +7,7 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS = {
   neutral: 'information-circle-outline',
@@ -20,6 +21,9 @@ const DEFAULT_ICONS = {
 export function Banner({ tone = 'info', icon = DEFAULT_ICONS[tone], title, message, action, trailing, style }) {
   const { colors } = useTheme();
   const { color, background } = TONES[tone];
+  const isError = tone === 'danger';
+  useAnnouncement(isError && (message ?? title));
+
   return (
     <Row
       gap="md"
@@ -28,7 +32,7 @@ export function Banner({ tone = 'info', icon = DEFAULT_ICONS[tone], title, messa
     >
       <Icon name={icon} color={color} />
       <Stack flex={1}>
-        <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
+        <View accessible role={isError ? 'alert' : undefined} aria-live={isError ? 'off' : 'polite'}>
           {title ? (
             <Text variant="label" weight="medium" color={color}>
               {title}

@@ -1,10 +1,13 @@
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** The line under a field: its `error` if it has one, otherwise its `hint`. */
 export function FieldMessage({ error, hint }) {
+  useAnnouncement(error);
+
   if (error)
     return (
-      <Text role="alert" aria-live="polite" variant="caption" color="danger">
+      <Text role="alert" variant="caption" color="danger">
         {error}
       </Text>
     );
