@@ -4,24 +4,21 @@ import { pipeline } from 'node:stream';
 
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '../../../dev/emulators';
 
-/**
- * Opens loopback `ports` that accept connections and answer nothing, until `forwardTraffic` connects them to the
- * emulators. A forwarded connection is never cut: the Firestore emulator fails later writes over its stale listeners.
- */
+/** Opens loopback `ports` that accept connections and answer nothing, until `forwardTraffic` proxies the emulators. */
 export async function openSilentPorts() {
   const servers = [];
-  const silentSockets = [];
+  const sockets = [];
   const ports = {};
   let isForwarding = false;
 
   function handleConnection(socket, emulatorPort) {
-    socket.unref().on('error', () => socket.destroy());
-    if (isForwarding) pipeline(socket, connect(emulatorPort, LOOPBACK_HOST).unref(), socket, () => socket.destroy());
-    else silentSockets.push(socket);
+    sockets.push(socket);
+    socket.on('error', () => socket.destroy());
+    if (isForwarding) pipeline(socket, connect(emulatorPort, LOOPBACK_HOST), socket, () => socket.destroy());
   }
 
-  function destroySilentSockets() {
-    silentSockets.forEach((socket) => socket.destroy());
+  function destroySockets() {
+    sockets.forEach((socket) => socket.destroy());
   }
 
   for (const [name, emulatorPort] of Object.entries(EMULATOR_PORTS)) {
@@ -36,12 +33,12 @@ export async function openSilentPorts() {
 
     forwardTraffic() {
       isForwarding = true;
-      destroySilentSockets();
+      destroySockets();
     },
 
     closePorts() {
       servers.forEach((server) => server.close());
-      destroySilentSockets();
+      destroySockets();
     },
   };
 }
