@@ -1,3 +1,4 @@
+import { requireActiveUser } from '../runtime/authorizeCaller.js';
 import { readDocument } from '../runtime/documents.js';
 import { checkRateLimit } from '../runtime/rateLimits.js';
 import { RefusalError } from '../runtime/RefusalError.js';
@@ -6,6 +7,7 @@ import { findCredentialByCode } from './findCredentialByCode.js';
 import { requireOwnBooking } from './requireOwnBooking.js';
 
 async function findTypedCredential(dependencies, transaction, { checkInCode, providerId }) {
+  await requireActiveUser(dependencies, transaction, providerId);
   const countWrongCode = await checkRateLimit(dependencies, transaction, {
     limitName: 'wrongCheckInCode',
     userId: providerId,

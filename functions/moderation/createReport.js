@@ -1,3 +1,4 @@
+import { requireActiveUser } from '../runtime/authorizeCaller.js';
 import { readDocuments } from '../runtime/documents.js';
 import { checkRateLimit } from '../runtime/rateLimits.js';
 import { RefusalError } from '../runtime/RefusalError.js';
@@ -26,6 +27,7 @@ export function createReport(dependencies, input, caller) {
   const reporterId = caller.uid;
 
   return db.runTransaction(async (transaction) => {
+    await requireActiveUser(dependencies, transaction, reporterId);
     const openReport = await findOpenReport(dependencies, transaction, { reporterId, targetType, targetId });
     if (openReport) {
       assertSameReport(openReport, input);

@@ -1,6 +1,7 @@
 import { getReportResolutions } from '../domain/reports.js';
 import { addNotice } from '../notices/addNotice.js';
 import { tryIssueRefunds } from '../payments/issueRefund.js';
+import { requireActiveUser } from '../runtime/authorizeCaller.js';
 import { requireDocument } from '../runtime/documents.js';
 import { RefusalError } from '../runtime/RefusalError.js';
 import { applyResolution } from './applyResolution.js';
@@ -40,6 +41,7 @@ function closeReport(dependencies, transaction, { report, resolution, reason, ve
 export async function resolveReport(dependencies, { reportId, resolution, reason }, caller) {
   const { db } = dependencies;
   const { targetId } = await db.runTransaction(async (transaction) => {
+    await requireActiveUser(dependencies, transaction, caller.uid);
     const report = await requireDocument(db.doc(`reports/${reportId}`), transaction);
     assertResolvable(report, resolution);
 

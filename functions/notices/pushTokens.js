@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { requireActiveUser } from '../runtime/authorizeCaller.js';
 import { readDocument, readDocuments } from '../runtime/documents.js';
 
 const MAX_TOKENS_PER_USER = 10;
@@ -13,8 +14,10 @@ function getTokenReference(db, token) {
  * A token identifies a device, so registering it replaces the device's previous user. Past the limit it evicts the
  * least recently registered token, because an uninstalled app never unregisters its own.
  */
-export async function registerPushToken({ db, clock }, { token, platform }, { uid }) {
+export async function registerPushToken(dependencies, { token, platform }, { uid }) {
+  const { db, clock } = dependencies;
   await db.runTransaction(async (transaction) => {
+    await requireActiveUser(dependencies, transaction, uid);
     const registrations = await readDocuments(db.collection('pushTokens').where('userId', '==', uid), transaction);
     const evictedRegistrations = registrations
       .filter((registration) => registration.token !== token)

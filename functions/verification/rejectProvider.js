@@ -1,6 +1,7 @@
 import { canRejectProvider, getRejectedProviderFields } from '../domain/verification.js';
 import { readListings, removeListings } from '../listings/listingDocuments.js';
 import { addBookingNotice } from '../notices/addNotice.js';
+import { requireActiveUser } from '../runtime/authorizeCaller.js';
 import { readDocument, readDocuments } from '../runtime/documents.js';
 import { RefusalError } from '../runtime/RefusalError.js';
 import { recordDecision } from './recordDecision.js';
@@ -38,9 +39,10 @@ export async function applyProviderRejection(dependencies, transaction, { provid
 }
 
 export async function rejectProvider(dependencies, { providerId, reason }, caller) {
-  const isRejected = await dependencies.db.runTransaction((transaction) =>
-    applyProviderRejection(dependencies, transaction, { providerId, verifierId: caller.uid, reason }),
-  );
+  const isRejected = await dependencies.db.runTransaction(async (transaction) => {
+    await requireActiveUser(dependencies, transaction, caller.uid);
+    return applyProviderRejection(dependencies, transaction, { providerId, verifierId: caller.uid, reason });
+  });
   if (!isRejected) {
     throw new RefusalError('provider_not_rejectable', `providerId "${providerId}" is neither pending nor verified`);
   }

@@ -7,6 +7,7 @@ import {
 } from '../domain/verification.js';
 import { deleteDiscardedFiles, discardDocument } from '../media/mediaFiles.js';
 import { addWaitlistTask, notifyWaitingRiders } from '../notices/notifyWaitingRiders.js';
+import { requireActiveUser } from '../runtime/authorizeCaller.js';
 import { requireDocument } from '../runtime/documents.js';
 import { RefusalError } from '../runtime/RefusalError.js';
 import { readVerification } from './readVerification.js';
@@ -70,6 +71,7 @@ function rejectDocument(dependencies, transaction, { provider, document, otherDo
 export async function reviewDocument(dependencies, { documentId, decision, reason, certificate }, caller) {
   const { db } = dependencies;
   const providerId = await db.runTransaction(async (transaction) => {
+    await requireActiveUser(dependencies, transaction, caller.uid);
     const document = await requireDocument(db.doc(`documents/${documentId}`), transaction);
     if (document.status !== 'pending') {
       throw new RefusalError('document_not_pending', `documentId "${documentId}" has status "${document.status}"`);

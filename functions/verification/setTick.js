@@ -1,4 +1,5 @@
 import { getTickRefusalReason } from '../domain/verification.js';
+import { requireActiveUser } from '../runtime/authorizeCaller.js';
 import { requireDocument } from '../runtime/documents.js';
 import { RefusalError } from '../runtime/RefusalError.js';
 import { recordDecision } from './recordDecision.js';
@@ -6,6 +7,7 @@ import { recordDecision } from './recordDecision.js';
 export async function setTick(dependencies, { providerId, ticked }, caller) {
   const { db, clock } = dependencies;
   await db.runTransaction(async (transaction) => {
+    await requireActiveUser(dependencies, transaction, caller.uid);
     const providerReference = db.doc(`providers/${providerId}`);
     const provider = await requireDocument(providerReference, transaction);
     if (provider.ticked === ticked) return;
