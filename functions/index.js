@@ -34,6 +34,7 @@ export const {
   rejectProvider,
   releaseHold,
   removeDocument,
+  removeImage,
   removeSlots,
   replyToReview,
   requestDeletion,

@@ -36,6 +36,7 @@ export const {
   rejectProvider,
   releaseHold,
   removeDocument,
+  removeImage,
   removeSlots,
   replyToReview,
   requestDeletion,

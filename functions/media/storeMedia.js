@@ -1,11 +1,11 @@
 import { DOCUMENT_KINDS } from '../domain/catalog.js';
-import { requireDocument } from '../runtime/documents.js';
+import { requireActiveUser } from '../runtime/authorizeCaller.js';
 import { checkRateLimit } from '../runtime/rateLimits.js';
 import { RefusalError } from '../runtime/RefusalError.js';
 import { attachDocument } from './attachDocument.js';
-import { attachImage } from './attachImage.js';
 import { detectMime } from './detectMime.js';
 import { deleteDiscardedFiles, discardMediaFile, reserveMediaFile, retainMediaFile } from './mediaFiles.js';
+import { replaceImage } from './replaceImage.js';
 
 /** A refused `put` stored nothing. Its record must go, or a store that also refuses `deleteFile` blocks account deletion. */
 async function putFile({ db, mediaStore }, { mediaFile, bytes, mime }) {
@@ -21,7 +21,7 @@ function commitUpload(dependencies, mediaFile, attachFile) {
   const { db } = dependencies;
   return db.runTransaction(async (transaction) => {
     // The owner may have requested deletion while the file was being stored.
-    await requireDocument(db.doc(`users/${mediaFile.userId}`), transaction, { deletionRequestedAt: null });
+    await requireActiveUser(dependencies, transaction, mediaFile.userId);
     await attachFile(transaction);
     retainMediaFile(dependencies, transaction, mediaFile);
   });
@@ -35,9 +35,10 @@ async function commitDocument(dependencies, { mediaFile, mime }) {
 }
 
 async function commitImage(dependencies, { mediaFile, role }) {
-  const url = await dependencies.mediaStore.getUrl(mediaFile.fileKey);
+  const { userId, kind, fileKey } = mediaFile;
+  const url = await dependencies.mediaStore.getUrl(fileKey);
   await commitUpload(dependencies, mediaFile, (transaction) =>
-    attachImage(dependencies, transaction, { mediaFile, url, role }),
+    replaceImage(dependencies, transaction, { userId, role, kind, url }),
   );
   return { url };
 }
@@ -47,6 +48,7 @@ export async function storeMedia(dependencies, { kind, bytes }, { uid: userId, r
   const { db } = dependencies;
   const mime = await detectMime({ bytes, kind });
   const mediaFile = await db.runTransaction(async (transaction) => {
+    await requireActiveUser(dependencies, transaction, userId);
     const countUpload = await checkRateLimit(dependencies, transaction, { limitName: 'upload', userId });
     countUpload();
     return reserveMediaFile(dependencies, transaction, { userId, kind });

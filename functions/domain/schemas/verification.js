@@ -6,6 +6,8 @@ import { booleanSchema, createEnumSchema, createTextSchema, dateSchema, idSchema
 
 export const MAX_REASON_LENGTH = 500;
 
+const IMAGE_KINDS = ['photo', 'cover'];
+
 const reasonSchema = createTextSchema(MAX_REASON_LENGTH);
 
 export const certificateSchema = object({
@@ -14,7 +16,9 @@ export const certificateSchema = object({
   expiresOn: dateSchema.required(),
 });
 
-export const uploadMediaSchema = object({ kind: createEnumSchema([...DOCUMENT_KINDS, 'photo', 'cover']).required() });
+export const uploadMediaSchema = object({ kind: createEnumSchema([...DOCUMENT_KINDS, ...IMAGE_KINDS]).required() });
+
+export const removeImageSchema = object({ kind: createEnumSchema(IMAGE_KINDS).required() });
 
 export const submitVerificationSchema = object({});
 

@@ -1,9 +1,8 @@
 import { discardMediaFile, readMediaFiles } from './mediaFiles.js';
 
-/** Makes a stored file, which is served at `url`, its owner's photo or cover. */
-export async function attachImage(dependencies, transaction, { mediaFile, url, role }) {
+/** Sets the user's photo or cover to `url`, or to none if it is null, and discards the previous file. */
+export async function replaceImage(dependencies, transaction, { userId, role, kind, url }) {
   const { db } = dependencies;
-  const { userId, kind } = mediaFile;
   const userFiles = await readMediaFiles(dependencies, transaction, userId);
 
   for (const replacedFile of userFiles.filter((file) => file.kind === kind && !file.discardAt)) {
