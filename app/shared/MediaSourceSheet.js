@@ -18,8 +18,9 @@ const PICKER_DISMISSAL_MS = 700;
 /**
  * Lets the user pick a file, and calls `onPick(file)` and then `onClose`. It stays open until then, because iOS
  * dismisses a picker together with the modal that presented it, and so that a refused file can be replaced at once.
+ * `removeOption` is `{ label, onPress }`, and `children` is a nested sheet.
  */
-export function MediaSourceSheet({ title, isDocument, onPick, onClose }) {
+export function MediaSourceSheet({ title, isDocument, removeOption, onPick, onClose, children }) {
   const { device } = useServices();
   const { t } = useLocalization();
   const [pickerStatus, setPickerStatus] = useState(null);
@@ -65,7 +66,17 @@ export function MediaSourceSheet({ title, isDocument, onPick, onClose }) {
             onPress={() => picking.run(pickerName)}
           />
         ))}
+        {removeOption ? (
+          <ListRow
+            icon="trash-outline"
+            title={removeOption.label}
+            isDanger
+            disabled={isBusy}
+            onPress={removeOption.onPress}
+          />
+        ) : null}
       </DividedList>
+      {children}
     </Sheet>
   );
 }

@@ -6,9 +6,22 @@ import { RADII, SPACING } from '../../constants/theme';
 import { useLocalization } from '../../context/LocalizationContext';
 import { useMediaUpload } from '../../hooks/useMediaUpload';
 import { MediaSourceSheet } from './MediaSourceSheet';
+import { RemoveImageSheet } from './RemoveImageSheet';
 import { UploadStatus } from './UploadStatus';
 
 const THUMBNAIL_SIZE = 64;
+
+function PhotoSheet({ kind, title, hasPhoto, onPick, onClose }) {
+  const { t } = useLocalization();
+  const [isRemoving, setIsRemoving] = useState(false);
+  const removeOption = hasPhoto ? { label: t('profileEditor.removeImage'), onPress: () => setIsRemoving(true) } : null;
+
+  return (
+    <MediaSourceSheet title={title} removeOption={removeOption} onPick={onPick} onClose={onClose}>
+      {isRemoving ? <RemoveImageSheet kind={kind} onDone={onClose} onClose={() => setIsRemoving(false)} /> : null}
+    </MediaSourceSheet>
+  );
+}
 
 /**
  * Uploads the user's 'photo' or 'cover' as soon as it is picked. The server stores its URL, so `photoUrl` comes from a
@@ -45,7 +58,15 @@ export function PhotoField({ kind = 'photo', photoUrl, name, spotCode }) {
         <IconTile icon="camera-outline" tone={isDisabled ? 'neutral' : 'info'} size={36} />
       </Touchable>
       <UploadStatus upload={upload} />
-      {isPicking ? <MediaSourceSheet title={label} onPick={upload.run} onClose={() => setIsPicking(false)} /> : null}
+      {isPicking ? (
+        <PhotoSheet
+          kind={kind}
+          title={label}
+          hasPhoto={Boolean(photoUrl)}
+          onPick={upload.run}
+          onClose={() => setIsPicking(false)}
+        />
+      ) : null}
     </Stack>
   );
 }
