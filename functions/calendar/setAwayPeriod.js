@@ -23,7 +23,7 @@ function readAffectedBookings({ db }, transaction, { providerId, awayFrom, awayU
   return readDocuments(query, transaction);
 }
 
-function assertNoConfirmedBookings(affectedBookings) {
+function assertCancellationAccepted(affectedBookings, { shouldCancelBookings, expectedBookingCount }) {
   const bookings = affectedBookings
     .filter(({ status }) => status === 'confirmed')
     .map(({ id, riderName, offerTitle, start, riders, depositEgp }) => ({
@@ -34,18 +34,24 @@ function assertNoConfirmedBookings(affectedBookings) {
       riders,
       depositEgp,
     }));
-  if (bookings.length > 0) {
-    const message = `the away period has ${bookings.length} confirmed bookings and shouldCancelBookings is not true`;
-    throw new RefusalError('away_has_bookings', message, { count: bookings.length, bookings });
-  }
+  const count = bookings.length;
+  const isCountExpected = expectedBookingCount === undefined || expectedBookingCount === count;
+  if (count === 0 || (shouldCancelBookings && isCountExpected)) return;
+
+  const cause = shouldCancelBookings
+    ? `expectedBookingCount is ${expectedBookingCount}`
+    : 'shouldCancelBookings is not true';
+  const message = `the away period has ${count} confirmed bookings and ${cause}`;
+  throw new RefusalError('away_has_bookings', message, { count, bookings });
 }
 
 /** The period and its cancellations commit together, so no booking is left inside it. */
-async function applyAwayPeriod(dependencies, transaction, { providerId, shouldCancelBookings, now, ...period }) {
+async function applyAwayPeriod(dependencies, transaction, { providerId, input, now }) {
+  const period = { awayFrom: input.awayFrom, awayUntil: input.awayUntil };
   const providerReference = dependencies.db.doc(`providers/${providerId}`);
   const provider = await requireDocument(providerReference, transaction);
   const bookings = await readAffectedBookings(dependencies, transaction, { ...period, providerId, now });
-  if (!shouldCancelBookings) assertNoConfirmedBookings(bookings);
+  assertCancellationAccepted(bookings, input);
 
   await applyCancellations(dependencies, transaction, { bookings, role: 'pro', cancelReason: 'away', now });
   transaction.update(providerReference, period);
@@ -63,7 +69,7 @@ export async function setAwayPeriod(dependencies, input, { uid: providerId }) {
   assertDateWithinHorizon({ fieldName: 'awayUntil', date: awayUntil, now });
 
   const bookings = await db.runTransaction((transaction) =>
-    applyAwayPeriod(dependencies, transaction, { ...input, providerId, now }),
+    applyAwayPeriod(dependencies, transaction, { providerId, input, now }),
   );
 
   await refreshListings(dependencies, { providerId, dates: bookings.map(({ date }) => date) });

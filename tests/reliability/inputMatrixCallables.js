@@ -46,6 +46,7 @@ export const CALLABLES = {
   rejectProvider: { roles: VERIFIER, input: { providerId, reason: 'Forged certificate.' } },
   releaseHold: { roles: RIDER, input: { bookingId } },
   removeDocument: { roles: PRO, input: { documentId } },
+  removeImage: { roles: EVERY_ROLE, input: { kind: 'photo' } },
   removeSlots: { roles: PRO, input: { slotIds: [slotId] } },
   replyToReview: { roles: PRO, input: { reviewId: bookingId, text: 'Thank you.' } },
   requestDeletion: { roles: EVERY_ROLE, input: {} },
@@ -71,8 +72,8 @@ export const CALLABLES = {
   },
   setAwayPeriod: {
     roles: PRO,
-    input: { awayFrom: '2027-03-16', awayUntil: '2027-03-20', shouldCancelBookings: true },
-    optionalFields: ['shouldCancelBookings'],
+    input: { awayFrom: '2027-03-16', awayUntil: '2027-03-20', shouldCancelBookings: true, expectedBookingCount: 2 },
+    optionalFields: ['shouldCancelBookings', 'expectedBookingCount'],
   },
   setSlotCapacity: { roles: PRO, input: { slotId, capacity: 2 } },
   setTick: { roles: VERIFIER, input: { providerId, ticked: true } },

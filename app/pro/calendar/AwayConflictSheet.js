@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Avatar, DividedList, KeyValueRow, ListRow } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { useAction } from '../../../hooks/useAction';
@@ -17,10 +19,21 @@ function ConflictRow({ booking: { riderName, riders, start, offerTitle, depositE
   );
 }
 
-/** `bookings` come from the `away_has_bookings` refusal of `setAwayPeriod`. `onConfirm` returns a promise. */
-export function AwayConflictSheet({ bookings, period, onConfirm, onClose }) {
+/**
+ * `initialBookings` come from the `away_has_bookings` refusal of `setAwayPeriod`. `onConfirm(bookingCount)` returns a
+ * promise; if it rejects with the same refusal, the sheet shows that refusal's bookings instead.
+ */
+export function AwayConflictSheet({ initialBookings, period, onConfirm, onClose }) {
   const { t, formatMoney } = useLocalization();
-  const cancellation = useAction(onConfirm);
+  const [bookings, setBookings] = useState(initialBookings);
+  const cancellation = useAction(async () => {
+    try {
+      await onConfirm(bookings.length);
+    } catch (error) {
+      if (error.reason === 'away_has_bookings') setBookings(error.details.bookings);
+      throw error;
+    }
+  });
   const amount = formatMoney(sumField(bookings, 'depositEgp'));
 
   return (

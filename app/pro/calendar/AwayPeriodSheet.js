@@ -16,11 +16,11 @@ export function AwayPeriodSheet({ provider, now, onDone, onClose }) {
   const [range, setRange] = useState(isAway ? { fromDate: provider.awayFrom, toDate: provider.awayUntil } : null);
   const period = range && formatDateRange(range.fromDate, range.toDate);
 
-  async function saveAwayPeriod({ shouldCancelBookings }) {
+  async function saveAwayPeriod(cancellationInput) {
     await api.callFunction('setAwayPeriod', {
       awayFrom: range.fromDate,
       awayUntil: range.toDate,
-      shouldCancelBookings,
+      ...cancellationInput,
     });
     onDone({ title: t('calendar.away.period', { period }) });
   }
@@ -52,9 +52,9 @@ export function AwayPeriodSheet({ provider, now, onDone, onClose }) {
       />
       {hasConflict ? (
         <AwayConflictSheet
-          bookings={submission.error.details.bookings}
+          initialBookings={submission.error.details.bookings}
           period={period}
-          onConfirm={() => saveAwayPeriod({ shouldCancelBookings: true })}
+          onConfirm={(expectedBookingCount) => saveAwayPeriod({ shouldCancelBookings: true, expectedBookingCount })}
           onClose={submission.clearError}
         />
       ) : null}

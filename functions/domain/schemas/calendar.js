@@ -34,6 +34,7 @@ export const setAwayPeriodSchema = object({
   awayFrom: dateSchema.required(),
   awayUntil: createEndDateSchema('awayFrom').required(),
   shouldCancelBookings: booleanSchema,
+  expectedBookingCount: createIntegerSchema({ min: 0, max: Number.MAX_SAFE_INTEGER }),
 });
 
 export const clearAwayPeriodSchema = object({});

@@ -44,6 +44,38 @@ describe('setAwayPeriod', () => {
     expect(backend.paymentGateway.listRefunds()).toMatchObject([{ amountEgp: 600 }]);
   });
 
+  describe('with an expectedBookingCount of 1', () => {
+    const input = { ...SESSION_DAY, shouldCancelBookings: true, expectedBookingCount: 1 };
+
+    test('cancels 1 confirmed booking and does not count a hold', async () => {
+      const { provider, offer, slot, booking } = await createConfirmedBooking(backend);
+      await createHeldBooking(backend, { provider, offer, slot });
+
+      await provider.callFunction('setAwayPeriod', input);
+
+      expect(await backend.readDocument(`bookings/${booking.id}`)).toMatchObject({ status: 'cancelled_pro' });
+    });
+
+    test('lists 2 confirmed bookings and cancels neither', async () => {
+      const { provider, offer, slot } = await createConfirmedBooking(backend);
+      await createConfirmedBooking(backend, { provider, offer, slot });
+
+      await expectRefusal(provider.callFunction('setAwayPeriod', input), 'away_has_bookings', {
+        count: 2,
+        bookings: [{ depositEgp: 600 }, { depositEgp: 600 }],
+      });
+      expect(await backend.listDocuments('bookings', { status: 'confirmed' })).toHaveLength(2);
+    });
+
+    test('stores the period when no booking remains', async () => {
+      const provider = await createProvider(backend);
+
+      await provider.callFunction('setAwayPeriod', input);
+
+      expect(await backend.listDocuments('providers')).toMatchObject([SESSION_DAY]);
+    });
+  });
+
   test('cancels every booking before it calls the gateway', async () => {
     const { provider, offer, slot } = await createConfirmedBooking(backend);
     await createConfirmedBooking(backend, { provider, offer, slot });

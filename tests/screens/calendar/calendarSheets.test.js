@@ -150,6 +150,7 @@ describe('removing a range', () => {
 describe('the away period', () => {
   const SAVE_LABELS = ['Away period', /25 March/, /28 March/, 'Save away period'];
   const period = { awayFrom: '2027-03-25', awayUntil: '2027-03-28' };
+  const cancellationInput = { ...period, shouldCancelBookings: true };
   const functions = { setAwayPeriod: ({ shouldCancelBookings }) => (shouldCancelBookings ? {} : AWAY_CONFLICT) };
 
   test('lists the affected bookings without cancelling them', async () => {
@@ -162,7 +163,31 @@ describe('the away period', () => {
   test('cancels the affected bookings once the refund total is confirmed', async () => {
     const { api } = await renderCalendar({ functions });
     await pressLabels(...SAVE_LABELS, 'Cancel and refund EGP 1,800');
-    expect(api.callFunction).toHaveBeenLastCalledWith('setAwayPeriod', { ...period, shouldCancelBookings: true });
+    expect(api.callFunction).toHaveBeenLastCalledWith('setAwayPeriod', {
+      ...cancellationInput,
+      expectedBookingCount: 2,
+    });
+  });
+
+  test('lists a booking that was confirmed meanwhile and asks again', async () => {
+    const [booking] = AWAY_CONFLICT.details.bookings;
+    const bookings = [...AWAY_CONFLICT.details.bookings, { ...booking, id: 'booking-3', riderName: 'Mia Roth' }];
+    const changedConflict = { ...AWAY_CONFLICT, details: { count: 3, bookings } };
+    const setAwayPeriod = jest
+      .fn(() => ({}))
+      .mockReturnValueOnce(AWAY_CONFLICT)
+      .mockReturnValueOnce(changedConflict);
+    const { api } = await renderCalendar({ functions: { setAwayPeriod } });
+
+    await pressLabels(...SAVE_LABELS, 'Cancel and refund EGP 1,800');
+    expect(screen.getByText('Mia Roth • 2 riders')).toBeOnTheScreen();
+    expect(screen.getByText(/You have 3 bookings/)).toBeOnTheScreen();
+
+    await pressLabels('Cancel and refund EGP 3,000');
+    expect(api.callFunction).toHaveBeenLastCalledWith('setAwayPeriod', {
+      ...cancellationInput,
+      expectedBookingCount: 3,
+    });
   });
 
   test('is cleared after a confirmation', async () => {
