@@ -49,6 +49,7 @@ export const {
   setTick,
   startPayment,
   submitVerification,
+  syncBookingListings,
   syncOfferListings,
   syncProviderListings,
   unregisterPushToken,

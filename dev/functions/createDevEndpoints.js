@@ -1,3 +1,6 @@
+import { onCall } from 'firebase-functions/https';
+
+import { FUNCTIONS_REGION } from '../../functions/domain/catalog.js';
 import { createDefiners } from '../../functions/runtime/createDefiners.js';
 import { seedDemoData } from '../seed/seedDemoData.js';
 import { renderCheckoutPage } from './renderCheckoutPage.js';
@@ -28,6 +31,8 @@ export function createDevEndpoints(dependencies, functions) {
   }
 
   return {
+    // The benchmarks' reference for the overhead of a callable.
+    runNoOp: onCall({ region: FUNCTIONS_REGION }, () => ({})),
     serveFakeCheckout: defineEndpoint(serveFakeCheckout),
     serveFakeMedia: defineEndpoint(serveFakeMedia),
     seedDemoData: defineJsonEndpoint(() => seedDemoData(dependencies)),

@@ -51,6 +51,7 @@ export const {
   setTick,
   startPayment,
   submitVerification,
+  syncBookingListings,
   syncOfferListings,
   syncProviderListings,
   unregisterPushToken,
@@ -60,6 +61,7 @@ export const {
 
 export const {
   getFakeState,
+  runNoOp,
   runScheduledJobs,
   seedDemoData,
   serveFakeCheckout,

@@ -3,10 +3,10 @@ import { createHash } from 'node:crypto';
 import { getHoldExpiry } from '../domain/bookingDeadlines.js';
 import { MAX_LIVE_HOLDS } from '../domain/limits.js';
 import { getPriceSplit } from '../domain/pricing.js';
+import { requireActiveUser } from '../runtime/authorizeCaller.js';
 import { readDocumentBatch, readDocuments } from '../runtime/documents.js';
 import { RefusalError } from '../runtime/RefusalError.js';
 import { assertExpectedPolicy, assertExpectedTotal, getSessionFields } from './bookingTerms.js';
-import { refreshBookingListings } from './refreshBookingListings.js';
 import { assertSlotOpen, readSlotContext } from './slotAvailability.js';
 import { updateSeats } from './updateSeats.js';
 
@@ -56,33 +56,32 @@ function assertBelowHoldLimit(holds, now) {
   throw new RefusalError('too_many_holds', message, { limit: MAX_LIVE_HOLDS });
 }
 
+/** The new booking fires `syncBookingListings`, which updates search. */
 export async function createHold(dependencies, input, caller) {
   const { db, clock } = dependencies;
   const { requestId, slotId, riders, expectedTotalEgp, expectedPolicy } = input;
   const reference = db.doc(`bookings/${getBookingId(caller.uid, requestId)}`);
   const holdsQuery = db.collection('bookings').where('riderId', '==', caller.uid).where('status', '==', 'held');
 
-  const booking = await db.runTransaction(async (transaction) => {
+  await db.runTransaction(async (transaction) => {
     const [existingBooking, slot] = await readDocumentBatch([reference, db.doc(`slots/${slotId}`)], transaction);
-    if (existingBooking) return existingBooking;
+    if (existingBooking) return;
     if (!slot) throw new RefusalError('not_found', `slotId "${slotId}" does not exist`);
 
-    const [context, holds] = await Promise.all([
+    const [context, holds, rider] = await Promise.all([
       readSlotContext(dependencies, transaction, slot),
       readDocuments(holdsQuery, transaction),
+      requireActiveUser(dependencies, transaction, caller.uid),
     ]);
     const now = clock.getNow();
     assertSlotOpen({ ...context, riders, now });
     assertBelowHoldLimit(holds, now);
 
-    const hold = buildHold({ ...context, rider: caller.user, riders, now });
+    const hold = buildHold({ ...context, rider, riders, now });
     assertExpectedTotal({ expectedTotalEgp, totalEgp: hold.totalEgp });
     assertExpectedPolicy({ expectedPolicy, policy: hold.policy });
     transaction.create(reference, hold);
     updateSeats(db, transaction, { before: null, after: hold });
-    return hold;
   });
-
-  await refreshBookingListings(dependencies, booking);
   return { bookingId: reference.id };
 }

@@ -3,6 +3,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 
 import { createHeldBooking, readBookedSeats, requestHold, startPayment } from '../../support/bookingFactories.js';
 import { NOW, SESSION_START } from '../../support/builders.js';
+import { createTriggerEvent } from '../../support/createTriggerEvent.js';
 import { expectRefusal } from '../../support/expectRefusal.js';
 import { createOffer, createOpenSlot, createRider, createSlot } from '../../support/factories.js';
 import { setUpBackend } from '../../support/setUpBackend.js';
@@ -27,8 +28,10 @@ describe('a new hold', () => {
     expect(await readBookedSeats(backend, slot)).toBe(2);
   });
 
-  test('reduces the free seats in the listing', async () => {
-    const { provider, offer } = await createHeldBooking(backend, { riders: 3 });
+  test('reduces the free seats in the listing once its trigger has run', async () => {
+    const { booking, provider, offer } = await createHeldBooking(backend, { riders: 3 });
+
+    await backend.functions.syncBookingListings.run(await createTriggerEvent(backend, `bookings/${booking.id}`));
 
     const listing = await backend.readDocument(`listings/${provider.id}_dahab`);
     expect(listing.offers[offer.id].openDates['2027-03-16'].freeSeats).toBe(1);

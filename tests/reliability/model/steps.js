@@ -6,6 +6,7 @@ import { getBookingActions } from '../../../functions/domain/bookingTransitions.
 import { getRescheduledPrice } from '../../../functions/domain/pricing.js';
 import { getCancellationRefund } from '../../../functions/domain/refunds.js';
 import { requestHold, scanQrCode, startPayment } from '../../support/bookingFactories.js';
+import { createTriggerEvent } from '../../support/createTriggerEvent.js';
 
 export const GATEWAY_METHODS = ['createPayment', 'getPayment', 'refundPayment', 'getRefund'];
 export const JOB_NAMES = [
@@ -75,7 +76,12 @@ function prepareHold(context, args) {
     offer: findById(context.offers, slot.offerId),
     slot,
   };
-  return () => requestHold(scenario, { requestId: context.requestId, riders: args.riderCount });
+  return async () => {
+    const { backend, requestId } = context;
+    const { bookingId } = await requestHold(scenario, { requestId, riders: args.riderCount });
+    await backend.functions.syncBookingListings.run(await createTriggerEvent(backend, `bookings/${bookingId}`));
+    return { bookingId };
+  };
 }
 
 /** Holds, pays and confirms in one step, which supplies the later steps with confirmed bookings. */
