@@ -1,6 +1,7 @@
 import { createSampleCertificate } from '../../dev/seed/documents/createSampleCertificate.js';
 import { LANGUAGES } from '../../functions/domain/catalog.js';
 import { SPOT_CODES } from '../../functions/domain/spots.js';
+import { PNG_BYTES } from '../functions/media/sampleFiles.js';
 import { buildPendingProvider, buildRequiredDocuments } from '../screens/verification/fixtures.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { buildProvider, NOW } from '../support/builders.js';
@@ -11,6 +12,7 @@ const SAMPLE_PDF = createSampleCertificate({
   number: '1',
   expiresOn: '2027-11-30',
 });
+const PROVIDER_WITH_COVER = buildProvider({ coverUrl: `data:image/png;base64,${PNG_BYTES.toString('base64')}` });
 const WORST_CASE_PROVIDER = buildPendingProvider({
   type: 'station',
   displayName: 'Internationales Kitesurfzentrum und Wassersportschule Hurghada-Magawish Nordriff',
@@ -95,6 +97,14 @@ captureStates(
     },
     preview: { interact: pressButton('profileEditor.preview') },
     'photo-sources': { interact: pressButton('profileEditor.addImage.photo') },
+    'cover-options': {
+      queries: { getProvider: PROVIDER_WITH_COVER },
+      interact: pressButton('profileEditor.changeImage.cover'),
+    },
+    'cover-removal': {
+      queries: { getProvider: PROVIDER_WITH_COVER },
+      interact: chainSteps(pressButton('profileEditor.changeImage.cover'), pressButton('profileEditor.removeImage')),
+    },
     'worst-case': { queries: { getProvider: WORST_CASE_PROVIDER } },
   },
 );
