@@ -17,7 +17,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'server',

@@ -8,3 +8,6 @@ configure({ asyncUtilTimeout: 15_000 });
 const fetchWithKeepAlive = globalThis.fetch;
 globalThis.fetch = (url, options) =>
   fetchWithKeepAlive(url, { ...options, headers: { ...options?.headers, connection: 'close' } });
+
+// React captures a stack trace for every element, which is slow with Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
