@@ -1,6 +1,6 @@
-import { updateListings } from './updateListings.js';
+import { refreshListings } from './refreshListings.js';
 
 /** Updates search for a new hold. It is a trigger because the update takes as long as the rest of `createHold`. */
 export function syncBookingListings(dependencies, { providerId, date }) {
-  return updateListings(dependencies, { providerId, dates: [date] });
+  return refreshListings(dependencies, { providerId, dates: [date] });
 }
