@@ -1,5 +1,5 @@
 import { Children, createContext, use } from 'react';
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { FONT_FAMILIES, TYPOGRAPHY } from '../constants/theme';
 import { useLocalization } from '../context/LocalizationContext';
@@ -8,6 +8,7 @@ import { getLayoutEdge, getScriptEdge, getTextAlignmentStyle } from './textDirec
 
 const MAX_FONT_SCALES = { display: 1.3, title: 1.4, heading: 1.7 };
 const DEFAULT_MAX_FONT_SCALE = 2;
+const MIN_ARABIC_LINE_HEIGHT_RATIO = 1.45;
 
 const IsNestedContext = createContext(false);
 
@@ -15,6 +16,12 @@ function getPlainText(children) {
   return Children.toArray(children)
     .filter((child) => typeof child === 'string')
     .join('');
+}
+
+/** Arabic descends further than Latin: the `lineHeight` of a heading would clip the dots below a final yeh. */
+function getArabicLineHeightStyle(variant, style) {
+  const { fontSize, lineHeight } = StyleSheet.flatten([TYPOGRAPHY.body, TYPOGRAPHY[variant], style]);
+  return { lineHeight: Math.max(lineHeight, Math.round(fontSize * MIN_ARABIC_LINE_HEIGHT_RATIO)) };
 }
 
 /**
@@ -38,6 +45,7 @@ export function Text({ variant, color, weight, align, isUserText, style, childre
           color && { color: colors[color] },
           weight && { fontFamily: FONT_FAMILIES[weight] },
           style,
+          isRtl && !isNested && getArabicLineHeightStyle(variant, style),
         ]}
         {...textProps}
       >

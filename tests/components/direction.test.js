@@ -37,3 +37,12 @@ test('a checkmark is not mirrored in Arabic', async () => {
 
   expect(screen.root).not.toHaveStyle(MIRRORED_STYLE);
 });
+
+test.each([
+  ['en', 34],
+  ['ar', 41],
+])('in locale %s, a title has a line height of %d', async (locale, lineHeight) => {
+  await renderComponent(<Text variant="title">Dahab</Text>, { locale });
+
+  expect(screen.getByText('Dahab')).toHaveStyle({ lineHeight });
+});
