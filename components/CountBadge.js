@@ -20,9 +20,9 @@ export function CountBadge({ count, style }) {
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 20,
-    paddingHorizontal: 5,
-    paddingVertical: 2,
+    minWidth: 18,
+    paddingHorizontal: 4,
+    paddingVertical: 1,
     borderRadius: RADII.pill,
     outlineWidth: 2,
     outlineStyle: 'solid',

@@ -63,6 +63,6 @@ export function TabBar({ tabs, selectedIndex, bottomInset, onSelect }) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
-  badge: { position: 'absolute', top: -SPACING.xs, start: 14 },
+  badge: { position: 'absolute', top: -SPACING.xs, start: SPACING.lg },
   label: { fontSize: 11, lineHeight: 14 },
 });
