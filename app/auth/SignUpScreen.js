@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { TextField } from '../../components';
+import { Stack, TextField } from '../../components';
 import { useLocalization } from '../../context/LocalizationContext';
 import { useServices } from '../../context/ServicesContext';
 import { MIN_PASSWORD_LENGTH, signUpSchema } from '../../functions/domain/schemas/accounts';
@@ -50,12 +50,14 @@ export function SignUpScreen({ navigation }) {
         onSubmitEditing={form.submitForm}
         {...form.getTextFieldProps('password')}
       />
-      <ConsentNote />
-      <AuthPrompt
-        question={t('auth.signIn.prompt')}
-        linkLabel={t('common.signIn')}
-        onPress={() => navigation.navigate('SignIn', { email: form.values.email }, { pop: true })}
-      />
+      <Stack>
+        <ConsentNote />
+        <AuthPrompt
+          question={t('auth.signIn.prompt')}
+          linkLabel={t('common.signIn')}
+          onPress={() => navigation.navigate('SignIn', { email: form.values.email }, { pop: true })}
+        />
+      </Stack>
       <UnsavedChangesGuard form={form} />
     </AuthFormLayout>
   );
