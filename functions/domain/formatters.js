@@ -1,5 +1,5 @@
 import { COAST_TIME_ZONE, getCoastTime } from './coastTime.js';
-import { createNumberFormatter, isRtlLocale, replaceNarrowSpaces } from './translator.js';
+import { createNumberFormatter, isolateDirection, isRtlLocale, replaceNarrowSpaces } from './translator.js';
 
 // Portuguese stays 'pt': the short dates of 'pt-PT' have a month number instead of a name.
 const DATE_LOCALES = { en: 'en-GB', ar: 'ar-EG-u-nu-latn' };
@@ -24,6 +24,8 @@ export function createFormatters(locale) {
   const formatDate = createDateFormatter(locale, { weekday: 'short', day: 'numeric', month: 'short' });
   const formatDayMonth = createDateFormatter(locale, { day: 'numeric', month: 'short' });
   const isolateLtr = (text) => (isRtlLocale(locale) ? `\u2066${text}\u2069` : text);
+  // U+200F keeps a line right-to-left when it starts with a Latin name, and isolation keeps adjacent names in order.
+  const isolateDetail = (detail) => (isRtlLocale(locale) ? `\u200f${isolateDirection(detail)}` : detail);
 
   return {
     /** Keeps the order of a code, phone number or range inside right-to-left text. */
@@ -33,7 +35,7 @@ export function createFormatters(locale) {
     formatMoney: (amountEgp) => attachCurrency(locale, formatNumber(amountEgp)),
     formatList: (items) => items.join(locale === 'ar' ? '، ' : ', '),
     /** Joins the facts of one caption line, skipping the absent ones. */
-    formatDetails: (details) => details.filter(Boolean).join(' • '),
+    formatDetails: (details) => details.filter(Boolean).map(isolateDetail).join(' • '),
     formatDate,
     formatDayMonth,
     formatLongDate: createDateFormatter(locale, { weekday: 'long', day: 'numeric', month: 'long' }),

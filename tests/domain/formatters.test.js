@@ -78,3 +78,10 @@ test.each([
 ])('in %s a list is formatted as %p', (locale, expected) => {
   expect(createFormatters(locale).formatList(['IKO', 'VDWS'])).toBe(expected);
 });
+
+test.each([
+  ['en', 'Big air • Salma H.'],
+  ['ar', '\u200f\u2068Big air\u2069 • \u200f\u2068Salma H.\u2069'],
+])('in %s the present details are joined as %p', (locale, expected) => {
+  expect(createFormatters(locale).formatDetails(['Big air', null, 'Salma H.'])).toBe(expected);
+});

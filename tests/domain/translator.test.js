@@ -44,6 +44,14 @@ describe.each(['%{offerTitle}', '%{count}', '{{offerTitle}}', "$& $1 $'", '<b>Le
   },
 );
 
+test.each([
+  ['Salma H.', '\u2068Salma H.\u2069'],
+  ['Анна О.', '\u2068Анна О.\u2069'],
+  ['سلمى', 'سلمى'],
+])('in Arabic the name %p is inserted as %p', (name, expected) => {
+  expect(createTranslator('ar', { label: '%{name}' })('label', { name })).toBe(expected);
+});
+
 test('a missing parameter leaves its placeholder', () => {
   expect(createTranslator('en', MESSAGES)('booking.title', { riderName: 'Lena' })).toBe('Lena booked %{offerTitle}');
 });
