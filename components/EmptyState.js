@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   scene: { width: 168, height: 168, borderRadius: 46 },
   iconFrame: { position: 'absolute', bottom: -SPACING.sm, end: -SPACING.md, padding: SPACING.xs, borderRadius: 18 },
   text: { width: '100%', maxWidth: 320 },
-  action: { maxWidth: '100%', marginTop: SPACING.xs },
+  action: { minWidth: 140, maxWidth: '100%', marginTop: SPACING.sm },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { AsyncContent, EmptyState, Skeleton, SkeletonGroup, Stack } from '../../components';
+import { AsyncContent, Card, Divider, EmptyState, Row, Skeleton, SkeletonGroup, Stack } from '../../components';
 import { RADII } from '../../constants/theme';
 import { useAuth } from '../../context/AuthContext';
 import { useLocalization } from '../../context/LocalizationContext';
@@ -13,8 +13,25 @@ function BookingSkeleton() {
   return (
     <SkeletonGroup>
       <Stack gap="md">
-        <Skeleton height={320} radius={RADII.card} />
-        <Skeleton height={140} radius={RADII.card} />
+        <Card padding="none">
+          <Skeleton height={80} radius={0} />
+          <Stack gap="lg" padding="xl" align="center">
+            <Skeleton width={168} height={168} radius={RADII.field} />
+            <Skeleton width={120} height={24} />
+          </Stack>
+          <Divider isDashed />
+          <Row padding="lg" justify="between">
+            <Skeleton width="40%" height={24} />
+            <Skeleton width="30%" height={24} />
+          </Row>
+        </Card>
+        <Card padding="none">
+          <Skeleton height={104} radius={0} />
+          <Stack gap="sm" padding="lg">
+            <Skeleton width="35%" />
+            <Skeleton width="60%" height={12} />
+          </Stack>
+        </Card>
         <Skeleton height={44} radius={RADII.field} />
       </Stack>
     </SkeletonGroup>
