@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { getMonthRange, listDates } from '../functions/domain/coastTime';
@@ -50,6 +50,7 @@ export function MonthCalendar({
         hideExtraDays
         disableMonthChange
         theme={GRID_THEME}
+        style={styles.grid}
         customHeader={EmptyHeader}
         dayComponent={CalendarDay}
         markedDates={Object.fromEntries(
@@ -60,3 +61,8 @@ export function MonthCalendar({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Overrides the library's padding, which would offset the columns from CalendarHeader's weekdays.
+  grid: { paddingLeft: 0, paddingRight: 0 },
+});

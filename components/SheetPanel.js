@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Animated, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,11 +11,17 @@ import { SectionHeader } from './SectionHeader';
 import { Text } from './Text';
 import { useSheetMotion } from './useSheetMotion';
 
+const GUTTER = 20;
+const BODY_PADDING = SPACING.sm;
+
 export function SheetPanel({ title, subtitle, action, footer, onClose, children }) {
   const { colors } = useTheme();
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   const { translateY, scrimOpacity, panHandlers } = useSheetMotion(onClose);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isBodyClipped = contentHeight - BODY_PADDING > viewportHeight;
 
   // KeyboardAvoidingView does not avoid a keyboard that was open before it mounted.
   useEffect(() => Keyboard.dismiss(), []);
@@ -39,18 +45,27 @@ export function SheetPanel({ title, subtitle, action, footer, onClose, children 
         <View style={styles.header} {...panHandlers}>
           <View style={[styles.handle, { backgroundColor: colors.border }]} />
           {title ? <SectionHeader title={title} action={action} style={styles.title} /> : null}
-          {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
+          {subtitle ? (
+            <Text color="textMuted" style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
-        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+        <FormScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.body}
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+        >
           {children}
         </FormScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, { borderColor: isBodyClipped ? colors.border : colors.surface }]}>{footer}</View>
+        ) : null}
       </Animated.View>
     </KeyboardSafeView>
   );
 }
-
-const GUTTER = 20;
 
 const styles = StyleSheet.create({
   scrim: { flexGrow: 1, outlineWidth: 0, outlineStyle: 'solid' },
@@ -58,6 +73,7 @@ const styles = StyleSheet.create({
   header: { minHeight: SPACING.xl, paddingHorizontal: GUTTER },
   handle: { alignSelf: 'center', width: 40, height: 4, marginVertical: SPACING.sm, borderRadius: RADII.pill },
   title: { minHeight: MIN_TARGET_SIZE },
-  body: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
+  subtitle: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
+  body: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: BODY_PADDING },
+  footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm, borderTopWidth: 1 },
 });
