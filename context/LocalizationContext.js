@@ -10,9 +10,10 @@ function createLocalization(locale) {
   const t = createTranslator(locale, loadMessages(locale));
 
   function formatDuration(durationMin) {
-    return durationMin % 60 === 0
-      ? t('common.hours', { hours: durationMin / 60 })
-      : t('common.minutes', { minutes: durationMin });
+    const hours = Math.floor(durationMin / 60);
+    const minutes = durationMin % 60;
+    if (minutes === 0) return t('common.hours', { hours });
+    return hours < 2 ? t('common.minutes', { minutes: durationMin }) : t('common.hoursAndMinutes', { hours, minutes });
   }
 
   /** Translates a failure from `services`, which carries a snake_case `reason` and its `details`. */
