@@ -100,7 +100,7 @@ test('a new professional is verified on resubmission and booked, and a later rej
   });
 
   await test.step('the professional publishes two slots', async () => {
-    await pro.tapControl(/Open your first slots/);
+    await pro.tapControl(/Add your first sessions/);
     await pro.tapControl(pro.formatLongDate(SESSION_DATE));
     await pro.tapControl('Add sessions');
     for (const startTime of ['09:00', '13:00']) {

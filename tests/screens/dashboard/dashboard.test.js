@@ -101,7 +101,7 @@ describe('setup', () => {
     const { api } = await renderDashboard({ findAnySlot: [] });
     expect(screen.getByLabelText('3 of 4 done')).toBeOnTheScreen();
     await act(async () => api.emitQueryResult('findAnySlot', DASHBOARD_QUERIES.findAnySlot));
-    expect(screen.queryByText('Open your first slots')).toBeNull();
+    expect(screen.queryByText('Add your first sessions')).toBeNull();
   });
 
   test('shows a rejected provider the reason and their existing bookings', async () => {

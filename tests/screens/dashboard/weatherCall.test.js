@@ -19,7 +19,7 @@ function renderWeatherCall(queries, options) {
 
 async function callOffWholeDay() {
   await pressControl(/Whole day/, 'checkbox');
-  await pressControl('Call off 2 slots');
+  await pressControl('Call off 2 sessions');
   await pressControl('Call off and refund EGP 1,920');
 }
 
@@ -45,7 +45,7 @@ test('starts with nothing selected', async () => {
 test('disables the call while offline', async () => {
   await renderWeatherCall({}, { isOffline: true });
   await pressControl(/Whole day/, 'checkbox');
-  expect(screen.getByLabelText('Call off 2 slots')).toBeDisabled();
+  expect(screen.getByLabelText('Call off 2 sessions')).toBeDisabled();
 });
 
 test('calls off the open slots of the whole day in one call', async () => {
@@ -54,7 +54,7 @@ test('calls off the open slots of the whole day in one call', async () => {
   expect(api.callFunction.mock.calls).toEqual([
     ['declareBadWeather', { slotIds: [MORNING_BOOKING.slotId, AFTERNOON_BOOKING.slotId] }],
   ]);
-  expect(screen.getByText('2 slots called off')).toBeOnTheScreen();
+  expect(screen.getByText('2 sessions called off')).toBeOnTheScreen();
 });
 
 test('totals only the selected slots', async () => {
