@@ -33,7 +33,7 @@ function SlotSummary({ slot: { start, end, status, offer, booked, capacity, clos
     capacity > 0 ? t('calendar.slot.occupancy', { booked, count: capacity }) : t('calendar.slot.noPlaces');
 
   return (
-    <Stack flex={1}>
+    <Stack flex={1} gap="xs">
       <Row gap="xs" justify="between" isWrapping>
         <Text variant="subheading">{formatTimeRange(start, end)}</Text>
         {status === 'slot_started' ? null : (

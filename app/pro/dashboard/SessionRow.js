@@ -27,7 +27,7 @@ export const SessionRow = memo(function SessionRow({ booking, now }) {
       <Text variant="subheading" style={styles.time}>
         {formatTime(booking.start)}
       </Text>
-      <Stack flex={1}>
+      <Stack flex={1} gap="xs">
         <Row gap="xs" justify="between" isWrapping>
           <Text variant="subheading" numberOfLines={2}>
             {formatDetails([riderFirstName, riderCount])}

@@ -39,7 +39,7 @@ export const WeatherSlotCard = memo(function WeatherSlotCard({ slot, isSelected,
           leading={<Icon name="cloud-outline" size={26} color="textMuted" />}
           title={title}
           subtitle={slot.offerTitle}
-          trailing={<Badge label={t('dashboard.weather.closed')} />}
+          trailing={<Badge tone="danger" label={t('dashboard.weather.closed')} />}
         />
       </ListCard>
     );
