@@ -14,19 +14,14 @@ function ThreadList() {
   const { formatTimeOrDay } = useRelativeDates();
   const threads = useQuery('listChatThreads', { userId: uid }, { cacheKey: 'chatThreads' });
 
-  function formatPreview(lastMessage) {
-    if (!lastMessage) return t('chat.list.noMessages');
-    const text = lastMessage.text.replace(/\s+/g, ' ');
-    return lastMessage.senderId === uid ? t('chat.list.ownMessage', { text }) : text;
-  }
-
   function renderThread({ item: thread }) {
     return (
       <ThreadCard
         bookingId={thread.bookingId}
         counterpartName={thread.counterpartName}
         sessionLabel={formatDetails([formatDateTime(thread.start), thread.offerTitle])}
-        preview={formatPreview(thread.lastMessage)}
+        preview={thread.lastMessage?.text.replace(/\s+/g, ' ') ?? t('chat.list.noMessages')}
+        isOwnPreview={thread.lastMessage?.senderId === uid}
         timeLabel={formatTimeOrDay(thread.updatedAt)}
         unreadCount={thread.unreadCount}
       />

@@ -11,6 +11,7 @@ export const ThreadCard = memo(function ThreadCard({
   counterpartName,
   sessionLabel,
   preview,
+  isOwnPreview,
   timeLabel,
   unreadCount,
 }) {
@@ -19,10 +20,12 @@ export const ThreadCard = memo(function ThreadCard({
   const name = counterpartName ?? t('common.deletedUser');
   const isUnread = unreadCount > 0;
   const unreadLabel = isUnread && t('chat.list.unread', { count: unreadCount });
+  const ownPrefix = t('chat.list.ownMessagePrefix');
+  const previewLabel = isOwnPreview ? `${ownPrefix} ${preview}` : preview;
 
   return (
     <Card
-      aria-label={formatList([name, unreadLabel, sessionLabel, preview, timeLabel].filter(Boolean))}
+      aria-label={formatList([name, unreadLabel, sessionLabel, previewLabel, timeLabel].filter(Boolean))}
       onPress={() => navigation.navigate('Chat', { bookingId })}
     >
       <Row gap="md">
@@ -42,15 +45,23 @@ export const ThreadCard = memo(function ThreadCard({
             </Text>
           </Stack>
           <Row gap="sm" justify="between">
-            <Text
-              isUserText
-              variant="label"
-              color={isUnread ? 'text' : 'textMuted'}
-              weight={isUnread ? 'medium' : 'regular'}
-              numberOfLines={1}
-            >
-              {preview}
-            </Text>
+            <Row flex={1} gap="xs">
+              {/* In one Text, a prefix of the opposite direction would truncate the start of `preview`. */}
+              {isOwnPreview ? (
+                <Text variant="label" color="textMuted" style={styles.prefix}>
+                  {ownPrefix}
+                </Text>
+              ) : null}
+              <Text
+                isUserText
+                variant="label"
+                color={isUnread ? 'text' : 'textMuted'}
+                weight={isUnread ? 'medium' : 'regular'}
+                numberOfLines={1}
+              >
+                {preview}
+              </Text>
+            </Row>
             <CountBadge count={unreadCount} />
           </Row>
         </Stack>
@@ -61,4 +72,5 @@ export const ThreadCard = memo(function ThreadCard({
 
 const styles = StyleSheet.create({
   name: { flex: 1 },
+  prefix: { flexShrink: 0 },
 });

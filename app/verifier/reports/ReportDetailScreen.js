@@ -15,7 +15,7 @@ function ReportHeader({ report }) {
       title={t('reports.detail.title')}
       subtitle={report && formatDateTime(report.createdAt)}
       trailing={
-        report && <Badge tone={STATUS_TONES[report.status]} label={t(`reports.queue.statuses.${report.status}`)} />
+        report && <Badge tone={STATUS_TONES[report.status]} label={t(`reports.detail.statuses.${report.status}`)} />
       }
     />
   );

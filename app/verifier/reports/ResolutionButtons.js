@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, ButtonRow, FieldMessage, OptionSheet } from '../../../components';
+import { Button, ButtonRow, DisabledReason, OptionSheet } from '../../../components';
 import { useLocalization } from '../../../context/LocalizationContext';
 import { getReportResolutions } from '../../../functions/domain/reports';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
@@ -26,7 +26,7 @@ export function ResolutionButtons({ report }) {
 
   return (
     <>
-      <FieldMessage hint={offlineReason} />
+      <DisabledReason reason={offlineReason} />
       <ButtonRow>
         <Button
           variant="secondary"

@@ -95,7 +95,6 @@ describe('chat list', () => {
 
   test.each([
     ['What do you weigh?', {}],
-    ['You: 60 kg', { lastMessage: { senderId: 'rider-1', text: '60 kg' } }],
     ['No messages yet', { lastMessage: null }],
     ['Deleted user', { counterpartName: null, offerTitle: null }],
     ['3', { unreadCount: 3 }],
@@ -103,6 +102,11 @@ describe('chat list', () => {
   ])('shows "%s" for a thread with %j', async (text, fields) => {
     await renderThread(fields);
     expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test("prefixes the user's own last message", async () => {
+    await renderThread({ lastMessage: { senderId: 'rider-1', text: '60 kg' } });
+    expect(screen.getByRole('button', { name: /You: 60 kg/ })).toHaveTextContent(/You:60 kg/);
   });
 
   test.each([
