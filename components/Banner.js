@@ -17,8 +17,17 @@ const DEFAULT_ICONS = {
   danger: 'alert-circle-outline',
 };
 
-/** `action` is `{ label, onPress }`. */
-export function Banner({ tone = 'info', icon = DEFAULT_ICONS[tone], title, message, action, trailing, style }) {
+/** `action` is `{ label, onPress }`. `isUserText` aligns `message` by its own script. */
+export function Banner({
+  tone = 'info',
+  icon = DEFAULT_ICONS[tone],
+  title,
+  message,
+  isUserText,
+  action,
+  trailing,
+  style,
+}) {
   const { colors } = useTheme();
   const { color, background } = TONES[tone];
   const isError = tone === 'danger';
@@ -39,7 +48,7 @@ export function Banner({ tone = 'info', icon = DEFAULT_ICONS[tone], title, messa
             </Text>
           ) : null}
           {message ? (
-            <Text variant="label" color={color}>
+            <Text variant="label" color={color} isUserText={isUserText}>
               {message}
             </Text>
           ) : null}

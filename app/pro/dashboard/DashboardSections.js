@@ -22,6 +22,7 @@ function SetupStatus({ dashboard: { provider, hasSchedule, setupSteps } }) {
         tone="danger"
         title={t('dashboard.rejectedWithBookings')}
         message={provider.rejectionReason}
+        isUserText
         action={{ label: t('dashboard.setup.documents.title'), onPress: () => navigation.navigate('Verification') }}
       />
     );

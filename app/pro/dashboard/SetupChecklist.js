@@ -32,7 +32,9 @@ export function SetupChecklist({ steps, rejectionReason }) {
         <Text role="heading" variant="heading">
           {rejectionReason ? t('verification.statusTitles.rejected') : t('dashboard.setup.title')}
         </Text>
-        {rejectionReason ? <Banner tone="danger" title={t('verification.reason')} message={rejectionReason} /> : null}
+        {rejectionReason ? (
+          <Banner tone="danger" title={t('verification.reason')} message={rejectionReason} isUserText />
+        ) : null}
         <ProgressBar progress={doneCount / steps.length} label={progressLabel} />
         <Text aria-hidden variant="caption" color="textMuted">
           {progressLabel}

@@ -26,7 +26,9 @@ export function StatusCard({ provider: { verificationStatus, rejectionReason } }
           </Text>
         </Stack>
       </Row>
-      {rejectionReason ? <Banner tone="danger" title={t('verification.reason')} message={rejectionReason} /> : null}
+      {rejectionReason ? (
+        <Banner tone="danger" title={t('verification.reason')} message={rejectionReason} isUserText />
+      ) : null}
       {step ? <VerificationSteps currentStep={step} /> : null}
     </Card>
   );

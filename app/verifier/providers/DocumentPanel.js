@@ -27,7 +27,7 @@ export function DocumentPanel({ document, onLoad }) {
       />
       {status === 'approved' ? <Banner tone="success" message={t('verifier.documentApproved')} /> : null}
       {status === 'rejected' ? (
-        <Banner tone="danger" title={t('verifier.documentRejected')} message={rejectionReason} />
+        <Banner tone="danger" title={t('verifier.documentRejected')} message={rejectionReason} isUserText />
       ) : null}
       {certificate ? (
         <ListCard>

@@ -38,7 +38,7 @@ export function ProviderReview({ provider, documents }) {
       footer={review.isPending ? <DecisionButtons key={document.id} provider={provider} review={review} /> : null}
     >
       {provider.rejectionReason ? (
-        <Banner tone="danger" title={t('verifier.rejection.reason')} message={provider.rejectionReason} />
+        <Banner tone="danger" title={t('verifier.rejection.reason')} message={provider.rejectionReason} isUserText />
       ) : null}
       {document ? (
         <>
