@@ -19,7 +19,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, options.length > 2 ? styles.contentWidth : styles.equalWidth]}
           >
             <View
               style={[styles.segment, isSelected && { backgroundColor: colors.surfaceRaised, boxShadow: CARD_SHADOW }]}
@@ -37,7 +37,10 @@ export function SegmentedControl({ options, value, onChange, style }) {
 
 const styles = StyleSheet.create({
   track: { borderRadius: RADII.button },
-  target: { flex: 1, padding: SPACING.xs },
+  target: { padding: SPACING.xs },
+  equalWidth: { flex: 1 },
+  // A third of a 320-point screen is narrower than some one-word labels.
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
