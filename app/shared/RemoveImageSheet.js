@@ -16,6 +16,7 @@ export function RemoveImageSheet({ kind, onDone, onClose }) {
       action={removal}
       isDestructive
       title={t(`profileEditor.removeImageTitle.${kind}`)}
+      message={t('verification.removal.message')}
       confirmLabel={t('common.remove')}
       onClose={onClose}
     />
