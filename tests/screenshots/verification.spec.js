@@ -57,6 +57,12 @@ function pickCertificate(buffer) {
   };
 }
 
+async function uploadCertificate(context) {
+  await pickCertificate(SAMPLE_PDF)(context);
+  await context.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await scrollToText('verification.documents')(context);
+}
+
 /** The upload reports 62% and then fails with `reason`, or never ends without one. */
 function stubUpload(reason) {
   return ({ page }) =>
@@ -120,8 +126,8 @@ captureStates(
       interact: chainSteps(pressButton('verification.add.id'), pressButton('verification.upload.sources.takePhoto')),
     },
     'mislabelled-file': { interact: pickCertificate(Buffer.from('plain text')) },
-    uploading: { setUp: stubUpload(), interact: pickCertificate(SAMPLE_PDF) },
-    'upload-failed': { setUp: stubUpload('offline'), interact: pickCertificate(SAMPLE_PDF) },
+    uploading: { setUp: stubUpload(), interact: uploadCertificate },
+    'upload-failed': { setUp: stubUpload('offline'), interact: uploadCertificate },
     ready: {
       queries: { listDocuments: buildRequiredDocuments('uploaded') },
       interact: scrollToText('verification.documents'),
