@@ -33,5 +33,5 @@ export function BookingFooter({ priceEgp, slotPickerParams }) {
 
 const styles = StyleSheet.create({
   price: { maxWidth: '55%' },
-  button: { flexShrink: 1 },
+  button: { flexShrink: 1, minWidth: '40%' },
 });

@@ -10,7 +10,7 @@ export function SpotRow({ spot, isSelected, onPress }) {
       leading={<Cover spotCode={spot.code} style={styles.thumbnail} />}
       title={spot.name}
       subtitle={spot.caption}
-      trailing={isSelected ? <Icon name="checkmark" size={22} color="primary" /> : null}
+      trailing={isSelected ? <Icon name="checkmark-circle" size={22} color="primary" /> : null}
       hasChevron={false}
       onPress={onPress}
       style={styles.row}
