@@ -108,5 +108,11 @@ const styles = StyleSheet.create({
     borderRadius: LABEL_HEIGHT / 2,
     boxShadow: '0 1px 4px rgba(14, 22, 34, 0.2)',
   },
-  labelText: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, lineHeight: 12, textAlign: 'center' },
+  labelText: {
+    paddingVertical: 3,
+    fontFamily: FONT_FAMILIES.medium,
+    fontSize: 12,
+    lineHeight: 12,
+    textAlign: 'center',
+  },
 });
