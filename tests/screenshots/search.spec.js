@@ -112,7 +112,10 @@ captureScreen('search-results-loading', {
 captureScreen('search-results-empty', { ...RESULTS, queries: { listListings: [] } });
 captureScreen('search-results-error', { ...RESULTS, queries: { listListings: FAILURE } });
 captureScreen('search-results-offline', { ...RESULTS, isOffline: true });
-captureScreen('search-results-sort', { ...RESULTS, interact: pressButtons('search.results.sortOrders.rating') });
+captureScreen('search-results-sort', {
+  ...RESULTS,
+  interact: ({ page, t }) => page.getByRole('button', { name: t('search.results.sortOrders.rating') }).click(),
+});
 
 captureScreen('search-filters-selected', { ...RESULTS, isMainScreen: true, interact: selectFilters });
 captureScreen('search-filters-dates', {
