@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useLocalization } from '../context/LocalizationContext';
 import { useTheme } from '../context/ThemeContext';
 
-const DIRECTIONAL_NAME = /^((chevron|arrow|caret)-(back|forward|undo|redo)|send|log-in|log-out|return-)/;
+const DIRECTIONAL_NAME = /^((chevron|arrow|caret)-(back|forward|undo|redo)|send|star-half|log-in|log-out|return-)/;
 
 /** A decorative Ionicon. `color` is a palette token. Icons that point along the reading direction mirror in RTL. */
 export function Icon({ name, size = 20, color = 'text', style }) {

@@ -7,20 +7,18 @@ import { Touchable } from './Touchable';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5];
 
+function getStarIcon(fillFraction) {
+  if (fillFraction >= 0.75) return 'star';
+  return fillFraction >= 0.25 ? 'star-half' : 'star-outline';
+}
+
 /** Displays `value` stars, or lets the user choose them when `onChange` is set. */
 export function StarRating({ value, onChange, size = onChange ? 38 : 15 }) {
   const { t } = useLocalization();
 
   function renderStar(count) {
-    const isFilled = count <= Math.round(value);
-    return (
-      <Icon
-        key={count}
-        name={isFilled ? 'star' : 'star-outline'}
-        size={size}
-        color={isFilled ? 'rating' : 'borderStrong'}
-      />
-    );
+    const name = getStarIcon(value - (count - 1));
+    return <Icon key={count} name={name} size={size} color={name === 'star-outline' ? 'borderStrong' : 'rating'} />;
   }
 
   if (!onChange) {
