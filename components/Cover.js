@@ -6,10 +6,10 @@ import { ImageScrim } from './ImageScrim';
 import { Scene } from './Scene';
 
 /** A box, sized by `style`, with `photoUrl` behind its children. The spot's Scene shows until a photo has loaded. */
-export function Cover({ photoUrl, spotCode, scrimHeight, style, children }) {
+export function Cover({ photoUrl, spotCode, scrimHeight, focusInsets, style, children }) {
   return (
     <View style={[styles.cover, style]}>
-      <Scene spotCode={spotCode} scrimHeight={photoUrl ? 0 : scrimHeight} />
+      <Scene spotCode={spotCode} scrimHeight={photoUrl ? 0 : scrimHeight} focusInsets={focusInsets} />
       {photoUrl ? (
         <Image source={{ uri: photoUrl }} accessibilityLabel="" transition={150} style={StyleSheet.absoluteFill} />
       ) : null}

@@ -10,9 +10,10 @@ const OVERLAP_HEIGHT = 28;
 
 /**
  * The image header of a `<Screen isEdgeToEdge>`. `children` are drawn on the image below the title, and `overlap`
- * straddles its lower edge. `minHeight` excludes the status bar.
+ * straddles its lower edge. `minHeight` excludes the status bar. `actionsWidth` keeps the kite clear of buttons
+ * drawn over the end edge.
  */
-export function HeroHeader({ spotCode, photoUrl, overline, title, overlap, minHeight = 212, children }) {
+export function HeroHeader({ spotCode, photoUrl, overline, title, overlap, minHeight = 212, actionsWidth, children }) {
   const insets = useSafeAreaInsets();
   const [titleHeight, setTitleHeight] = useState(0);
   const paddingTop = Math.max(insets.top + SPACING.sm, SPACING.lg);
@@ -23,6 +24,7 @@ export function HeroHeader({ spotCode, photoUrl, overline, title, overlap, minHe
         spotCode={spotCode}
         photoUrl={photoUrl}
         scrimHeight={title ? paddingTop + titleHeight : insets.top / 2}
+        focusInsets={actionsWidth && { top: insets.top, end: actionsWidth }}
         style={[styles.cover, { paddingTop, minHeight: minHeight + insets.top }]}
       >
         {title ? (

@@ -5,7 +5,7 @@ import { Circle, Defs, Path, Rect, Svg } from 'react-native-svg';
 import { ARTWORK_COLORS, SCENES, SCENE_CANVAS } from '../constants/scenes';
 import { useLocalization } from '../context/LocalizationContext';
 import { ImageScrim } from './ImageScrim';
-import { createBeachPath, createRidgePath, createRipplePath, getViewport } from './sceneGeometry';
+import { createBeachPath, createRidgePath, createRipplePath, getInsetViewport } from './sceneGeometry';
 import { SceneKiters } from './SceneKiters';
 import { VerticalGradient } from './VerticalGradient';
 
@@ -51,13 +51,13 @@ function SceneArtwork({ scene, viewport, scrimHeight }) {
  * A spot's artwork. It fills its parent absolutely and reframes itself for any aspect ratio. It mirrors in RTL, so the
  * kite stays clear of text at the start edge. `scrimHeight` darkens that many points at the top for white text.
  */
-export function Scene({ spotCode, scrimHeight }) {
+export function Scene({ spotCode, scrimHeight, focusInsets = { top: 0, end: 0 } }) {
   const { isRtl } = useLocalization();
   const [viewport, setViewport] = useState(null);
   const scene = SCENES[spotCode] ?? SCENES['el-gouna'];
 
   function handleLayout({ nativeEvent: { layout } }) {
-    if (layout.width > 0 && layout.height > 0) setViewport(getViewport(layout));
+    if (layout.width > 0 && layout.height > 0) setViewport(getInsetViewport(layout, focusInsets));
   }
 
   return (

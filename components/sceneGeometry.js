@@ -29,6 +29,12 @@ export function getViewport({ width, height }) {
   return { x: right - size.width, y: bottom - size.height, ...size, scale };
 }
 
+/** Like `getViewport`, but keeps the kite and the rider out of the `top` and `end` margins of the box. */
+export function getInsetViewport({ width, height }, { top, end }) {
+  const { x, y, scale } = getViewport({ width: width - end, height: height - top });
+  return { x, y: y - top / scale, width: width / scale, height: height / scale, scale };
+}
+
 export function createRidgePath(viewport, peakHeight) {
   const { horizonY } = SCENE_CANVAS;
   const points = listColumnIndexes(viewport, RIDGE_STEP).map((index) => {

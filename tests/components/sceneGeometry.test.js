@@ -1,4 +1,4 @@
-import { getViewport } from '../../components/sceneGeometry';
+import { getInsetViewport, getViewport } from '../../components/sceneGeometry';
 
 test.each([
   [358, 124],
@@ -12,4 +12,10 @@ test.each([
   expect(viewport.x + viewport.width).toBeGreaterThan(380);
   expect(viewport.y).toBeLessThan(50);
   expect(viewport.y + viewport.height).toBeGreaterThan(200);
+});
+
+test('insets extend the viewport above and beyond the kite', () => {
+  const viewport = getInsetViewport({ width: 500, height: 290 }, { top: 50, end: 100 });
+
+  expect(viewport).toEqual({ x: 0, y: -50, width: 500, height: 290, scale: 1 });
 });

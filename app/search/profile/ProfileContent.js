@@ -16,14 +16,20 @@ import { ProfileSummary } from './ProfileSummary';
 import { ProfileTopBar } from './ProfileTopBar';
 import { useOfferSelection } from './useOfferSelection';
 
-const COVER_HEIGHT = 124;
+const COVER_HEIGHT = 140;
+const TOP_BAR_ACTIONS_WIDTH = 104;
 const OPAQUE_BAR_SCROLL_OFFSET = 32;
 
 function ProfileOverview({ provider, selection }) {
   const { t } = useLocalization();
   return (
     <>
-      <HeroHeader photoUrl={provider.coverUrl} spotCode={getCoverSpotCode(provider.id)} minHeight={COVER_HEIGHT} />
+      <HeroHeader
+        photoUrl={provider.coverUrl}
+        spotCode={getCoverSpotCode(provider.id)}
+        minHeight={COVER_HEIGHT}
+        actionsWidth={TOP_BAR_ACTIONS_WIDTH}
+      />
       <ProfileSummary provider={provider} />
       <Stack gap="md" style={styles.sections}>
         <AwayCard provider={provider} />
