@@ -66,8 +66,11 @@ describe('a paged query', () => {
     await thread.addMessages(listMessages(73, 71));
     await thread.waitForResult({ data: listMessages(73, 44), hasMore: true });
 
-    thread.loadMore();
-    await thread.addMessages(listMessages(76, 74));
+    // Orders the write between the request for the page and its listeners; the emulator loses one that overlaps them.
+    await client.runWhileDisconnected(async () => {
+      thread.loadMore();
+      await thread.addMessages(listMessages(76, 74));
+    });
     await thread.waitForResult({ data: listMessages(76, 14), hasMore: true });
 
     thread.loadMore();

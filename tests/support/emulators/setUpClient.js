@@ -1,6 +1,6 @@
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signOut } from 'firebase/auth';
-import { setLogLevel, terminate, waitForPendingWrites } from 'firebase/firestore';
+import { disableNetwork, enableNetwork, setLogLevel, terminate, waitForPendingWrites } from 'firebase/firestore';
 
 import { createEmulatorServices } from '../../../dev/app/createEmulatorServices';
 import { LOOPBACK_HOST } from '../../../dev/emulators';
@@ -8,6 +8,9 @@ import { createFakeDevice } from '../createFakeDevice';
 
 // Firestore logs the refusals and connection failures that these tests cause on purpose.
 setLogLevel('silent');
+
+// The Firestore emulator can drop a write that commits while a gRPC listener starts, or corrupt that listener's stream.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 // Firebase Auth does not clear its timeout after a failed request, which would delay Jest's exit.
 const setReferencedTimeout = globalThis.setTimeout;
@@ -41,6 +44,12 @@ export function setUpClient() {
     return instance.services;
   }
 
+  async function runWhileDisconnected(runSteps) {
+    await disableNetwork(firebase.db);
+    await runSteps();
+    await enableNetwork(firebase.db);
+  }
+
   afterEach(async () => {
     if (!firebase) return;
     await waitForPendingWrites(firebase.db);
@@ -48,5 +57,5 @@ export function setUpClient() {
     await stopFirebase();
   });
 
-  return { startServices };
+  return { startServices, runWhileDisconnected };
 }
