@@ -1,5 +1,5 @@
 import { I18n, useMakePlural as adaptPluralRule } from 'i18n-js';
-import { ar, cs, de, en, es, fr, it, nl, pl, pt_PT as pt, ru, tr } from 'make-plural/cardinals';
+import { ar, cs, de, en, es, fr, it, nl, pl, pt_PT as pt, ru, tr } from 'make-plural';
 
 const PLURAL_RULES = { ar, cs, de, en, es, fr, it, nl, pl, pt, ru, tr };
 const LTR_LETTER = /[A-Za-z\u00c0-\u052f]/;
